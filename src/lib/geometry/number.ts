@@ -1,0 +1,11 @@
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function roundToDecimals(value: number, decimalCount: number): number {
+  'worklet';
+  const factor = 10 ** decimalCount;
+  // Adding 0 turns -0 into 0, which is the value that JSON stores.
+  return Math.round(value * factor) / factor + 0;
+}
