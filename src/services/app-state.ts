@@ -1,0 +1,10 @@
+/** 'inactive' occurs on iOS only: in the app switcher, during a call and under system prompts. */
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+export type AppStateService = {
+  getStatus(): AppStatus;
+  /** Returns a function that removes the listener. */
+  subscribe(listener: (status: AppStatus) => void): () => void;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings(): Promise<void>;
+};
