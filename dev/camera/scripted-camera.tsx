@@ -27,6 +27,7 @@ export function createScriptedCamera({
   let previewProps: CameraPreviewProps | null = null;
   let resetCount = 0;
 
+  // biome-ignore lint/correctness/noComponentHookFactories: a service is created once, outside React
   function ScriptedPreview(props: CameraPreviewProps) {
     useEffect(() => {
       previewProps = props;
