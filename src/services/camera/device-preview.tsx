@@ -8,7 +8,7 @@ import { TexturePreview } from './texture-preview';
 
 /** Shows the camera with frame reading, and falls back to a plain camera view if that fails. */
 export function DevicePreview(props: CameraPreviewProps & FrameLoopServices) {
-  const { tracker, isTorchEnabled, isFocusLocked, onError } = props;
+  const { appState, tracker, isTorchEnabled, isFocusLocked, onError } = props;
   const [hasFrameFailure, setHasFrameFailure] = useState(false);
   const [isReleasingCamera, setIsReleasingCamera] = useState(false);
 
@@ -21,6 +21,16 @@ export function DevicePreview(props: CameraPreviewProps & FrameLoopServices) {
   useEffect(() => {
     if (hasFrameFailure) tracker.reportFrameFailure();
   }, [hasFrameFailure, tracker]);
+
+  // A video call or another app can take the camera for a while, so each return retries the texture.
+  useEffect(() => {
+    if (!hasFrameFailure) return;
+    return appState.subscribe((status) => {
+      if (status !== 'active') return;
+      setHasFrameFailure(false);
+      setIsReleasingCamera(true);
+    });
+  }, [appState, hasFrameFailure]);
 
   // A destroyed Android camera view unbinds every camera in the process, including that of a view
   // mounted in the same commit, so its replacement is mounted after a delay.
