@@ -1,0 +1,34 @@
+import type { Random } from '@/lib/random';
+import { createScene, moveCamera, moveSheet, type Scene } from './scene';
+import { SEQUENCE_DURATION_S, SEQUENCE_FACTORIES } from './sequences';
+
+function createSequenceStill(name: keyof typeof SEQUENCE_FACTORIES, random: Random): Scene {
+  return SEQUENCE_FACTORIES[name](random).getScene(random.getNumber(0, SEQUENCE_DURATION_S));
+}
+
+function createRotatedStill(random: Random): Scene {
+  const scene = moveCamera(createScene(random), { distance: random.getNumber(0.3, 1.5) });
+  return moveSheet(scene, { rotation: random.getNumber(0, Math.PI) });
+}
+
+export function createSheetStill(random: Random): Scene {
+  if (random.getBoolean(0.3)) return createRotatedStill(random);
+  const name = random.pickItem([
+    'dimming light',
+    'strokes and paint',
+    'toned paper',
+    'black paper',
+    'open sketchbook',
+  ] as const);
+  return createSequenceStill(name, random);
+}
+
+export function createOccludedStill(random: Random): Scene {
+  return createSequenceStill('hand over a corner', random);
+}
+
+/** Returns a desk with objects, and sometimes a hand, but no sheet. */
+export function createEmptyStill(random: Random): Scene {
+  const scene = random.getBoolean(0.5) ? createOccludedStill(random) : createScene(random);
+  return { ...scene, sheetShapes: [] };
+}
