@@ -1,6 +1,7 @@
 export const MAX_FEELING_COUNT = 2;
 export const MIN_INTENSITY = 1;
 export const MAX_INTENSITY = 5;
+export const INTENSITY_LEVELS = [1, 2, 3, 4, 5];
 export const MAX_TAG_COUNT = 5;
 export const MAX_MATERIAL_COUNT = 20;
 export const MAX_COLOR_COUNT = 6;

@@ -1,3 +1,5 @@
+import { AppState, type AppStateStatus, Linking } from 'react-native';
+
 /** 'inactive' occurs on iOS only: in the app switcher, during a call and under system prompts. */
 export type AppStatus = 'active' | 'inactive' | 'background';
 
@@ -7,4 +9,19 @@ export type AppStateService = {
   subscribe(listener: (status: AppStatus) => void): () => void;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
+};
+
+function mapAppStatus(status: AppStateStatus): AppStatus {
+  return status === 'active' || status === 'background' ? status : 'inactive';
+}
+
+export const deviceAppState: AppStateService = {
+  getStatus: () => mapAppStatus(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (status) =>
+      listener(mapAppStatus(status)),
+    );
+    return () => subscription.remove();
+  },
+  openSystemSettings: () => Linking.openSettings(),
 };

@@ -1,0 +1,64 @@
+import { strFromU8, strToU8 } from 'fflate';
+import type { FileStore } from '@/services/file-store';
+
+function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** A file store over `files`, which maps each path to its content. */
+export function createMemoryFileStore(files = new Map<string, Uint8Array>()): FileStore {
+  function listDescendantPaths(directoryPath: string): string[] {
+    return Array.from(files.keys()).filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  const fileStore: FileStore = {
+    hasFile: (path) => files.has(path),
+    readText: (path) => strFromU8(fileStore.readBytes(path)),
+    readBytes(path) {
+      const bytes = files.get(path);
+      if (!bytes) throw new Error(`path ${path} does not exist`);
+      return bytes;
+    },
+    writeFile(path, content) {
+      files.set(path, typeof content === 'string' ? strToU8(content) : content);
+    },
+    openReader(path) {
+      const bytes = fileStore.readBytes(path);
+      return {
+        byteCount: bytes.length,
+        readBytes: (offset, length) => bytes.slice(offset, offset + length),
+        close() {},
+      };
+    },
+    openWriter(path) {
+      const chunks: Uint8Array[] = [];
+      return {
+        appendBytes: (bytes) => chunks.push(bytes.slice()),
+        commit: () => fileStore.writeFile(path, concatenateBytes(chunks)),
+        abort() {},
+      };
+    },
+    moveFile(sourcePath, targetPath) {
+      files.set(targetPath, fileStore.readBytes(sourcePath));
+      files.delete(sourcePath);
+    },
+    deleteFile: (path) => files.delete(path),
+    deleteDirectory: (path) => listDescendantPaths(path).forEach(fileStore.deleteFile),
+    listDirectory(directoryPath) {
+      const names = listDescendantPaths(directoryPath).map(
+        (path) => path.slice(directoryPath.length + 1).split('/')[0],
+      );
+      return Array.from(new Set(names));
+    },
+    getUri: (path) => `file:///documents/${path}`,
+    getFreeByteCount: () => Number.MAX_SAFE_INTEGER,
+    clearCache() {},
+  };
+  return fileStore;
+}

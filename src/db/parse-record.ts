@@ -1,0 +1,10 @@
+import type { ZodType } from 'zod';
+
+/** Returns `null` when `json` is not JSON or does not match `schema`. */
+export function parseRecord<Value>(json: string, schema: ZodType<Value>): Value | null {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,12 @@
+import { createStore } from 'zustand/vanilla';
+import type { Database } from '@/db/database';
+import type { CustomFeeling } from '@/models/feeling';
+
+export type FeelingState = {
+  /** Includes removed feelings, which layers may still use. */
+  customFeelings: readonly CustomFeeling[];
+};
+
+export function createFeelingStore(database: Database) {
+  return createStore<FeelingState>()(() => ({ customFeelings: database.feelings.readAll() }));
+}

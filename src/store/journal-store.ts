@@ -1,0 +1,54 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Database } from '@/db/database';
+import type { JournalReader } from '@/db/journal-reader';
+import type { Layer, LayerChanges } from '@/models/layer';
+import type { Page } from '@/models/page';
+import type { Clock } from '@/services/clock';
+import type { DraftState } from './draft-store';
+
+/** Selectors call the `read` and `list` functions. The other functions throw on a failed write. */
+export type JournalState = JournalReader & {
+  /** Increases with each write, which makes selectors read their records again. */
+  revision: number;
+  updatePageTitle(page: Page, title: string | undefined): void;
+  updateLayer(layerId: string, changes: LayerChanges): void;
+  deleteLayer(layer: Pick<Layer, 'id' | 'pageId'>): void;
+  deletePage(pageId: string): void;
+};
+
+export function createJournalStore(
+  { journalReader, journalWriter }: Database,
+  clock: Clock,
+  draftStore: StoreApi<DraftState>,
+) {
+  const store = createStore<JournalState>()(() => ({
+    ...journalReader,
+    revision: 0,
+
+    updatePageTitle(page, title) {
+      journalWriter.writePage({ ...page, title, updatedAt: clock.getTimestamp() });
+    },
+
+    updateLayer(layerId, changes) {
+      const storedLayer = journalReader.readLayer(layerId);
+      if (!storedLayer) throw new Error(`layerId ${layerId} is not in the journal`);
+      const updatedAt = clock.getTimestamp();
+      journalWriter.writeLayer({ layer: { ...storedLayer, ...changes, updatedAt } });
+    },
+
+    deleteLayer(layer) {
+      journalWriter.deleteLayer(layer);
+      draftStore.getState().closeDrafts((draft) => draft.layer.id === layer.id);
+    },
+
+    deletePage(pageId) {
+      journalWriter.deletePage(pageId);
+      draftStore.getState().closeDrafts((draft) => draft.page.id === pageId);
+    },
+  }));
+
+  journalWriter.addPageChangeListener(() =>
+    store.setState(({ revision }) => ({ revision: revision + 1 })),
+  );
+  return store;
+}
