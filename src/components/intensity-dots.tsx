@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { INTENSITY_LEVELS } from '@/models/limits';
+
+export function IntensityDots({ intensity }: { intensity: number }) {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('entry.intensity', { value: intensity })}
+      style={styles.row}
+    >
+      {INTENSITY_LEVELS.map((level) => (
+        <View key={level} style={[styles.dot, level <= intensity && styles.filledDot]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dot: {
+    width: theme.spacing[2],
+    height: theme.spacing[2],
+    borderRadius: theme.radii.full,
+    borderWidth: 1,
+    borderColor: theme.colors.textSecondary,
+  },
+  filledDot: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accent },
+}));

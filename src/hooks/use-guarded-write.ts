@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverlayStore } from '@/store/stores';
+
+/** Returns a function that runs a write, shows a message when it throws, and reports success. */
+export function useGuardedWrite() {
+  const { t } = useTranslation();
+  const showToast = useOverlayStore((state) => state.showToast);
+
+  return useCallback(
+    (writeChanges: () => void): boolean => {
+      try {
+        writeChanges();
+        return true;
+      } catch {
+        showToast(t('common.writeFailed'));
+        return false;
+      }
+    },
+    [showToast, t],
+  );
+}
