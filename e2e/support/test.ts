@@ -1,0 +1,36 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** Every test also fails on a console error, an uncaught exception or an outside request. */
+export const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(`uncaught exception: ${error.stack}`));
+    page.on('console', (message) => {
+      if (message.type() === 'error') problems.push(`console error: ${message.text()}`);
+    });
+    page.on('request', (request) => {
+      const url = request.url();
+      if (url.startsWith('http') && !url.startsWith(baseURL)) {
+        problems.push(`outside request: ${url}`);
+      }
+    });
+
+    await runTest(page);
+
+    expect(problems).toEqual([]);
+  },
+});
+
+export async function tapControl(page, name, role = 'button') {
+  await page.getByRole(role, { name, exact: true }).tap();
+}
+
+/** Taps a slider at `fraction` of its track, from 0 to 1. */
+export async function tapSlider(page, name, fraction) {
+  const thumbSize = 24;
+  const slider = page.getByRole('slider', { name, exact: true });
+  const { width, height } = await slider.boundingBox();
+  await slider.tap({
+    position: { x: thumbSize / 2 + fraction * (width - thumbSize), y: height / 2 },
+  });
+}
