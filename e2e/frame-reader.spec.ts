@@ -26,7 +26,7 @@ function callHarness(page, functionName, options = {}) {
 
 test.beforeEach(async ({ page }) => {
   const { outputFiles } = buildSync({
-    entryPoints: [path.join(__dirname, 'frame-reader-harness.ts')],
+    entryPoints: [path.join(__dirname, 'support/frame-reader-harness.ts')],
     bundle: true,
     globalName: 'harness',
     write: false,

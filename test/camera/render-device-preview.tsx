@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createDeviceCamera } from '@/services/camera/device-camera';
 import { systemClock } from '@/services/clock';
+import { createTestAppState } from '../services/test-app-state';
 import { createGlContextMock, nativeGlModule } from './expo-gl-mock';
 
 export const TEXTURE_ID = 42;
@@ -12,22 +13,6 @@ function installFakeDisplay() {
   jest.useFakeTimers();
   globalThis.requestAnimationFrame = (callback) => setTimeout(callback, DISPLAY_FRAME_INTERVAL_MS);
   globalThis.cancelAnimationFrame = (requestId) => clearTimeout(requestId);
-}
-
-function createAppStateFake() {
-  const listeners = new Set();
-  let status = 'active';
-  return {
-    getStatus: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    setStatus(nextStatus) {
-      status = nextStatus;
-      for (const listener of listeners) listener(status);
-    },
-  };
 }
 
 export const getCameraProps = () => screen.getByTestId('camera-view').props;
@@ -45,7 +30,7 @@ export function renderDevicePreview(initialProps = {}) {
   nativeGlModule.destroyObjectAsync.mockReset();
 
   const gl = createGlContextMock();
-  const appState = createAppStateFake();
+  const appState = createTestAppState();
   const { Preview } = createDeviceCamera({ appState, clock: systemClock });
   const props = {
     tracker: { processFrame: jest.fn(), reportFrameFailure: jest.fn() },
