@@ -1,13 +1,53 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+import { ScreenHeader } from '@/components/screen-header';
 import { ScreenLayout } from '@/components/screen-layout';
-import { ScreenTitle } from '@/components/screen-title';
+import { useDateFormat } from '@/hooks/use-date-format';
+import { usePageRecords } from '@/hooks/use-page-records';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { LayerList } from './components/layer-list';
+import { PageMenu } from './components/page-menu';
+import { PageOverview } from './components/page-overview';
 
-export function PageDetailScreen() {
+export function PageDetailScreen({ navigation, route }: RootStackScreenProps<'PageDetail'>) {
+  const { pageId } = route.params;
   const { t } = useTranslation();
+  const { formatRecordDate } = useDateFormat();
+  const { page, layers, previewLayers, storedLayerCount } = usePageRecords(pageId);
+  const isDeleted = storedLayerCount === 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) navigation.goBack();
+    }, [isDeleted, navigation]),
+  );
+
+  if (isDeleted) return <ScreenLayout />;
+
+  const caption = page ? t('pageDetail.started', { date: formatRecordDate(page) }) : undefined;
 
   return (
-    <ScreenLayout>
-      <ScreenTitle variant="display" title={t('common.appName')} />
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          caption={caption}
+          action={<PageMenu pageId={pageId} layerCount={storedLayerCount} />}
+        />
+      }
+    >
+      {page ? (
+        <>
+          <PageOverview page={page} layers={previewLayers} />
+          <LayerList layers={layers} storedLayerCount={storedLayerCount} />
+        </>
+      ) : (
+        <EmptyState
+          title={t('journal.unreadablePage.title')}
+          message={t('journal.unreadablePage.message')}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { OutlinedLabels } from '@/components/outlined-labels';
+import { SwatchRow } from '@/components/swatch-row';
+import { Typography } from '@/components/typography';
+import { useEntryLabels } from '@/hooks/use-entry-labels';
+import { formatDurationText } from '@/i18n/duration-text';
+import type { Layer } from '@/models/layer';
+import { DeleteLayerButton } from './delete-layer-button';
+import { LayerCardHeader } from './layer-card-header';
+import { LayerFeelings } from './layer-feelings';
+
+type LayerCardProps = { layer: Layer; layerNumber: number; isOnlyLayer: boolean };
+
+export function LayerCard({ layer, layerNumber, isOnlyLayer }: LayerCardProps) {
+  const { t } = useTranslation();
+  const { getMaterialLabel } = useEntryLabels();
+  const { note, reflection, durationSec, shift, colors, tags } = layer;
+  const details = [
+    durationSec !== undefined && formatDurationText(durationSec, t),
+    ...layer.materials.map(getMaterialLabel),
+    t(`entry.intentions.${layer.intention}`),
+    shift !== 'none' && t(`entry.shifts.${shift}`),
+    t(`entry.modes.${layer.mode}`),
+  ].filter(Boolean);
+
+  return (
+    <Card>
+      <LayerCardHeader layer={layer} layerNumber={layerNumber}>
+        <DeleteLayerButton layer={layer} layerNumber={layerNumber} isOnlyLayer={isOnlyLayer} />
+      </LayerCardHeader>
+      <LayerFeelings layer={layer} />
+      {note !== undefined && (
+        <Typography color="textSecondary" accessibilityHint={t('pageDetail.noteHint')}>
+          {note}
+        </Typography>
+      )}
+      {reflection !== undefined && (
+        <Typography accessibilityHint={t('pageDetail.reflectionHint')}>{reflection}</Typography>
+      )}
+      {colors.length > 0 && <SwatchRow colors={colors} />}
+      <Typography variant="caption" color="textSecondary">
+        {details.join(' · ')}
+      </Typography>
+      {tags.length > 0 && <OutlinedLabels labels={tags.map((tag) => `#${tag}`)} />}
+    </Card>
+  );
+}
