@@ -29,6 +29,21 @@ const traceEventSchema = z.discriminatedUnion('type', [
   createEventSchema('marker', {}),
 ]);
 export type TraceEvent = z.infer<typeof traceEventSchema>;
+export type TraceEventType = TraceEvent['type'];
+
+type WithoutTime<Event> = Event extends TraceEvent ? Omit<Event, 't'> : never;
+/** An event that has not been given its time yet. */
+export type TraceAction = WithoutTime<TraceEvent>;
+
+/** The events that carry a whole `Transform`. The type names the part that changed most. */
+export const TRANSFORM_EVENT_TYPES = ['move', 'scale', 'rotate'] as const;
+export type TransformEventType = (typeof TRANSFORM_EVENT_TYPES)[number];
+
+/** The events that a drag produces in series. Within a group, each event overrides the last. */
+export const CONTINUOUS_EVENT_GROUPS: readonly (readonly TraceEventType[])[] = [
+  TRANSFORM_EVENT_TYPES,
+  ['opacity'],
+];
 
 /** The order of each payload's fields above is part of the stored format. */
 const PAYLOAD_FIELD_NAMES = new Map<string, string[]>(
