@@ -1,13 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { ScreenLayout } from '@/components/screen-layout';
-import { ScreenTitle } from '@/components/screen-title';
+import { CheckInLayout } from './components/check-in-layout';
+import { DraftNotice } from './components/draft-notice';
+import { useCheckInForm } from './hooks/use-check-in-form';
+import { useCurrentDateText } from './hooks/use-current-date-text';
 
+/** The New tab: the check-in of a new page. */
 export function NewPageScreen() {
-  const { t } = useTranslation();
+  const form = useCheckInForm();
+  const dateText = useCurrentDateText();
 
   return (
-    <ScreenLayout>
-      <ScreenTitle variant="display" title={t('common.tabs.New')} />
-    </ScreenLayout>
+    <CheckInLayout form={form} overline={dateText}>
+      {form.draftLayer && <DraftNotice form={form} />}
+    </CheckInLayout>
   );
 }
