@@ -1,19 +1,48 @@
 import { randomUUID } from 'expo-crypto';
-import { deviceAppState } from '@/services/app-state';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { createPreviewCamera } from './camera/preview-camera';
-import { browserKeyValueStore } from './services/browser-key-value-store';
-import { createMemoryFileStore } from './services/memory-file-store';
+import { browserAppState } from './services/browser-app-state';
+import { createBrowserAuthentication } from './services/browser-authentication';
+import { createBrowserFileStore } from './services/browser-file-store';
+import { createBrowserKeyValueStore } from './services/browser-key-value-store';
+import { browserFilePicker, createBrowserImagePicker } from './services/browser-pickers';
+import { browserPrinter } from './services/browser-printer';
+import { createBrowserReminderScheduler } from './services/browser-reminder-scheduler';
+import { createBrowserSharing } from './services/browser-sharing';
+import type { StorageMap } from './services/persistent-map';
 
-export function createPreviewServices(query: URLSearchParams): Services {
-  const appState = deviceAppState;
+/**
+ * `query` selects the simulated device: `camera=<scenario>`, `sharing=unavailable`,
+ * `passcode=none` and `notifications=blocked`.
+ */
+export function createPreviewServices(
+  query: URLSearchParams,
+  records: StorageMap<string>,
+  files: StorageMap<Uint8Array>,
+): Services {
+  const appState = browserAppState;
   const clock = systemClock;
+  const fileStore = createBrowserFileStore(files);
+  const camera = createPreviewCamera({ scenario: query.get('camera'), appState, clock });
 
   return {
-    keyValueStore: browserKeyValueStore,
-    fileStore: createMemoryFileStore(),
-    camera: createPreviewCamera({ scenario: query.get('camera'), appState, clock }),
+    keyValueStore: createBrowserKeyValueStore(records),
+    fileStore,
+    camera,
+    imagePicker: createBrowserImagePicker(camera),
+    filePicker: browserFilePicker,
+    sharing: createBrowserSharing(fileStore, {
+      isAvailable: query.get('sharing') !== 'unavailable',
+    }),
+    printer: browserPrinter,
+    deviceAuthentication: createBrowserAuthentication({
+      hasPasscode: query.get('passcode') !== 'none',
+    }),
+    screenProtection: { async setEnabled() {} },
+    reminderScheduler: createBrowserReminderScheduler({
+      isBlocked: query.get('notifications') === 'blocked',
+    }),
     appState,
     clock,
     createId: randomUUID,

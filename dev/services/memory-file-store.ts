@@ -1,5 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
-import type { FileStore } from '@/services/file-store';
+import type { FileReader, FileStore } from '@/services/file-store';
+import type { StorageMap } from './persistent-map';
 
 function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
@@ -11,8 +12,16 @@ function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
   return bytes;
 }
 
+export function createMemoryFileReader(bytes: Uint8Array): FileReader {
+  return {
+    byteCount: bytes.length,
+    readBytes: (offset, length) => bytes.slice(offset, offset + length),
+    close() {},
+  };
+}
+
 /** A file store over `files`, which maps each path to its content. */
-export function createMemoryFileStore(files = new Map<string, Uint8Array>()): FileStore {
+export function createMemoryFileStore(files: StorageMap<Uint8Array> = new Map()): FileStore {
   function listDescendantPaths(directoryPath: string): string[] {
     return Array.from(files.keys()).filter((path) => path.startsWith(`${directoryPath}/`));
   }
@@ -28,14 +37,7 @@ export function createMemoryFileStore(files = new Map<string, Uint8Array>()): Fi
     writeFile(path, content) {
       files.set(path, typeof content === 'string' ? strToU8(content) : content);
     },
-    openReader(path) {
-      const bytes = fileStore.readBytes(path);
-      return {
-        byteCount: bytes.length,
-        readBytes: (offset, length) => bytes.slice(offset, offset + length),
-        close() {},
-      };
-    },
+    openReader: (path) => createMemoryFileReader(fileStore.readBytes(path)),
     openWriter(path) {
       const chunks: Uint8Array[] = [];
       return {

@@ -1,11 +1,15 @@
 import { AppState, type AppStateStatus, Linking } from 'react-native';
 
-/** 'inactive' occurs on iOS only: in the app switcher, during a call and under system prompts. */
+/**
+ * 'inactive' occurs on iOS only: in the app switcher, during a call and under system prompts.
+ * Android reports 'background' under any other activity, a permission prompt included.
+ */
 export type AppStatus = 'active' | 'inactive' | 'background';
 
 export type AppStateService = {
+  /** At launch this can be 'inactive' or 'background', with a change to 'active' to follow. */
   getStatus(): AppStatus;
-  /** Returns a function that removes the listener. */
+  /** A status can be reported twice in a row. Returns a function that removes the listener. */
   subscribe(listener: (status: AppStatus) => void): () => void;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;

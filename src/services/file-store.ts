@@ -38,3 +38,10 @@ export type FileStore = {
   /** Empties the operating system's cache directory for this app. */
   clearCache(): void;
 };
+
+/** Rejects a path outside the documents directory, and that directory itself, which holds MMKV. */
+export function assertRelativePath(path: string): void {
+  if (path.split('/').some((segment) => ['', '.', '..'].includes(segment))) {
+    throw new RangeError(`path must have no empty, "." or ".." segment, received "${path}"`);
+  }
+}

@@ -2,14 +2,28 @@ import { createContext, use } from 'react';
 import type { AppStateService } from './app-state';
 import type { CameraService } from './camera/camera';
 import type { Clock } from './clock';
+import type { DeviceAuthentication } from './device-authentication';
+import type { FilePicker } from './file-picker';
 import type { FileStore } from './file-store';
+import type { ImagePicker } from './image-picker';
 import type { KeyValueStore } from './key-value-store';
+import type { Printer } from './printer';
+import type { ReminderScheduler } from './reminder-scheduler';
+import type { ScreenProtection } from './screen-protection';
+import type { Sharing } from './sharing';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export type Services = {
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
   camera: CameraService;
+  imagePicker: ImagePicker;
+  filePicker: FilePicker;
+  sharing: Sharing;
+  printer: Printer;
+  deviceAuthentication: DeviceAuthentication;
+  screenProtection: ScreenProtection;
+  reminderScheduler: ReminderScheduler;
   appState: AppStateService;
   clock: Clock;
   /** Returns a random UUID. */

@@ -1,11 +1,23 @@
 import { createScriptedCamera } from '../../dev/camera/scripted-camera';
 import { createStorageServices } from './storage-services';
 import { createTestAppState } from './test-app-state';
+import { createTestFilePicker, createTestImagePicker } from './test-pickers';
+import { createTestReminderScheduler } from './test-reminder-scheduler';
 
 export function createTestServices(overrides = {}) {
   return {
     ...createStorageServices(),
     camera: createScriptedCamera(),
+    imagePicker: createTestImagePicker(),
+    filePicker: createTestFilePicker(),
+    sharing: { isAvailable: jest.fn(async () => true), shareFile: jest.fn(async () => {}) },
+    printer: { printHtml: jest.fn(async () => {}) },
+    deviceAuthentication: {
+      hasPasscode: jest.fn(async () => true),
+      authenticateUser: jest.fn(async () => 'authenticated'),
+    },
+    screenProtection: { setEnabled: jest.fn(async () => {}) },
+    reminderScheduler: createTestReminderScheduler(),
     appState: createTestAppState(),
     ...overrides,
   };
