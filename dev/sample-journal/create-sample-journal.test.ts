@@ -1,3 +1,5 @@
+import { applyEvent } from '@/lib/event-log/apply-event';
+import { INITIAL_GUIDE_STATE } from '@/models/guide';
 import { readJournal } from '../../test/fixtures';
 import { createStorageServices } from '../../test/services/storage-services';
 import { storeSampleJournal } from './create-sample-journal';
@@ -23,6 +25,12 @@ it.each([0, 1, 40])('stores %i pages when asked to', (pageCount) => {
 
 it('stores only readable records', () => {
   expect(readAllRecords(createSampleJournal(200))).not.toContain(null);
+});
+
+it('ends each event log in the saved guide parameters', () => {
+  for (const { events, guideParams } of readAllRecords(createSampleJournal(40))) {
+    expect(guideParams).toMatchObject(events.reduce(applyEvent, INITIAL_GUIDE_STATE));
+  }
 });
 
 it('stores one draft', () => {

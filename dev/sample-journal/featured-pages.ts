@@ -37,7 +37,8 @@ export const FEATURED_PAGES: SamplePage[] = [
         intensityAfter: 3,
         shift: 'turning',
         materials: ['pencil'],
-        colors: [COLORS.umber],
+        colors: [COLORS.charcoal],
+        stackOpacity: 0.4,
       },
       {
         daysAgo: 2,

@@ -11,6 +11,7 @@ export type SampleLayer = SampleGuideInput &
     /** The local hour of the day. */
     hour: number;
     isDraft?: boolean;
+    stackOpacity?: number;
   };
 
 export type SamplePage = {

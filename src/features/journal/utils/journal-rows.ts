@@ -1,27 +1,33 @@
 import type { LayerEntry } from '@/db/keys';
 import { getLocalDate } from '@/lib/local-date';
 
+const MIN_DAYS_IN_MONTH = 28;
+
 /** A page row's `entry` is the layer that its card shows. A month row shares the next row's. */
 export type JournalRow = { type: 'month' | 'page'; entry: LayerEntry };
 
-function getMonthIndex(entry: LayerEntry): number {
-  const date = getLocalDate(entry);
-  return date.getFullYear() * 12 + date.getMonth();
+/** Returns the entry's local month as "2027-01". */
+function getMonthKey(entry: LayerEntry): string {
+  const utcDay = Number(entry.createdAt.slice(8, 10));
+  // A UTC offset changes the month only on its first or last day, so most entries need no `Date`.
+  const isMidMonth = utcDay > 1 && utcDay < MIN_DAYS_IN_MONTH;
+  const timestamp = isMidMonth ? entry.createdAt : getLocalDate(entry).toISOString();
+  return timestamp.slice(0, 7);
 }
 
 /** Lists each page once, at its first entry, under month headings. `entries` is newest first. */
 export function buildJournalRows(entries: readonly LayerEntry[]): JournalRow[] {
   const rows: JournalRow[] = [];
   const listedPageIds = new Set<string>();
-  let previousMonthIndex: number | null = null;
+  let previousMonthKey: string | null = null;
 
   for (const entry of entries) {
     if (listedPageIds.has(entry.pageId)) continue;
     listedPageIds.add(entry.pageId);
 
-    const monthIndex = getMonthIndex(entry);
-    if (monthIndex !== previousMonthIndex) rows.push({ type: 'month', entry });
-    previousMonthIndex = monthIndex;
+    const monthKey = getMonthKey(entry);
+    if (monthKey !== previousMonthKey) rows.push({ type: 'month', entry });
+    previousMonthKey = monthKey;
     rows.push({ type: 'page', entry });
   }
   return rows;

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '@/components/card';
 import { OutlinedLabels } from '@/components/outlined-labels';
 import { SwatchRow } from '@/components/swatch-row';
@@ -9,6 +11,9 @@ import type { Layer } from '@/models/layer';
 import { DeleteLayerButton } from './delete-layer-button';
 import { LayerCardHeader } from './layer-card-header';
 import { LayerFeelings } from './layer-feelings';
+
+/** The details move below the swatches when less than this width, in points, is left. */
+const MIN_DETAIL_TEXT_WIDTH = 180;
 
 type LayerCardProps = { layer: Layer; layerNumber: number; isOnlyLayer: boolean };
 
@@ -38,11 +43,24 @@ export function LayerCard({ layer, layerNumber, isOnlyLayer }: LayerCardProps) {
       {reflection !== undefined && (
         <Typography accessibilityHint={t('pageDetail.reflectionHint')}>{reflection}</Typography>
       )}
-      {colors.length > 0 && <SwatchRow colors={colors} />}
-      <Typography variant="caption" color="textSecondary">
-        {details.join(' · ')}
-      </Typography>
+      <View style={styles.detailRow}>
+        {colors.length > 0 && <SwatchRow colors={colors} />}
+        <Typography variant="caption" color="textSecondary" style={styles.detailText}>
+          {details.join(' · ')}
+        </Typography>
+      </View>
       {tags.length > 0 && <OutlinedLabels labels={tags.map((tag) => `#${tag}`)} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: theme.spacing[3],
+    rowGap: theme.spacing[1],
+  },
+  detailText: { flexGrow: 1, flexBasis: MIN_DETAIL_TEXT_WIDTH },
+}));

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import { getLayerKey, getPageKey } from '@/db/keys';
+import { failMethod, readJournal, storeLayerFixture } from '../../../test/fixtures';
+import { pressControl, renderApp } from '../../../test/render-app';
+import { createTestServices } from '../../../test/services/test-services';
+
+let services;
+
+beforeEach(() => {
+  services = createTestServices();
+});
+
+async function openPage(title = 'Thursday evening') {
+  await renderApp(services);
+  await pressControl(title);
+}
+
+async function deleteOpenPage() {
+  await pressControl('Page options');
+  await pressControl('Delete page');
+  await pressControl('Delete page');
+}
+
+it('shows every field of a layer', async () => {
+  storeLayerFixture(services, {
+    intention: 'slowDown',
+    tags: ['work'],
+    note: 'A long day.',
+    feelingsAfter: ['calm', 'tender'],
+    intensityAfter: 2,
+    shift: 'easing',
+    reflection: 'The loops got wider.',
+    materials: ['watercolour', 'Tea'],
+    colors: ['#3d5a80', '#e9c46a'],
+    durationSec: 720,
+  });
+
+  await openPage();
+
+  expect(screen.getByLabelText('Before: Tired, Intensity 3 of 5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('After: Calm, Tender, Intensity 2 of 5')).toBeOnTheScreen();
+  expect(screen.getByText('A long day.')).toBeOnTheScreen();
+  expect(screen.getByText('The loops got wider.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Colours: #3d5a80, #e9c46a')).toBeOnTheScreen();
+  expect(
+    screen.getByText('12 min · Watercolour · Tea · Slow down · Easing · Static'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('#work')).toBeOnTheScreen();
+});
+
+it('offers Resume for a draft on a page that has a complete layer', async () => {
+  const { pageId } = storeLayerFixture(services);
+  storeLayerFixture(services, { pageId, draftStep: 'guideSetup' });
+
+  await openPage();
+
+  expect(screen.getByRole('img', { name: 'Page preview, 1 layer shown' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
+it('reports an unreadable layer beside the readable ones', async () => {
+  const { pageId } = storeLayerFixture(services);
+  services.keyValueStore.set(getLayerKey(storeLayerFixture(services, { pageId })), '{"id":');
+
+  await openPage();
+
+  expect(screen.getByText('1 layer can’t be read. It has been left as it is.')).toBeOnTheScreen();
+});
+
+describe('deleting a layer', () => {
+  it('keeps the other layer of the page', async () => {
+    const { pageId } = storeLayerFixture(services);
+    storeLayerFixture(services, { pageId, feelingsBefore: ['calm'] });
+    await openPage();
+
+    await pressControl('Delete layer 1');
+    await pressControl('Delete layer');
+
+    expect(readJournal(services).readPageLayers(pageId)).toMatchObject([
+      { feelingsBefore: ['calm'] },
+    ]);
+  });
+
+  it('deletes the page when it has no other layer', async () => {
+    storeLayerFixture(services);
+    await openPage();
+
+    await pressControl('Delete layer 1');
+    await pressControl('Delete layer and page');
+
+    expect(screen.getByRole('heading', { name: 'No pages yet' })).toBeOnTheScreen();
+  });
+});
+
+describe('deleting a page', () => {
+  it('deletes the records of every layer', async () => {
+    const { pageId } = storeLayerFixture(services);
+    storeLayerFixture(services, { pageId });
+    await openPage();
+
+    await deleteOpenPage();
+
+    expect(services.keyValueStore.listKeys()).toEqual(['formatVersion']);
+  });
+
+  it('deletes nothing when it is cancelled', async () => {
+    storeLayerFixture(services);
+    await openPage();
+
+    await pressControl('Page options');
+    await pressControl('Delete page');
+    await pressControl('Cancel');
+
+    expect(readJournal(services).listLayerEntries()).toHaveLength(1);
+  });
+
+  it('works on a page that cannot be read', async () => {
+    services.keyValueStore.set(getPageKey(storeLayerFixture(services).pageId), '{"id":');
+    await openPage('This page can’t be read');
+
+    await deleteOpenPage();
+
+    expect(screen.getByRole('heading', { name: 'No pages yet' })).toBeOnTheScreen();
+  });
+
+  it('reports a failed write and stays on the page', async () => {
+    storeLayerFixture(services);
+    await openPage();
+    failMethod(services.keyValueStore, 'delete');
+
+    await deleteOpenPage();
+
+    expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Thursday evening' })).toBeOnTheScreen();
+  });
+});
