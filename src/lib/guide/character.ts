@@ -1,0 +1,92 @@
+import builtInFeelings from '@/models/data/feelings.json';
+import { type BuiltInFeelingId, type CustomFeeling, isBuiltInFeelingId } from '@/models/feeling';
+import { ELEMENT_TYPES, type ElementType } from '@/models/guide';
+import { FLOW_FIELD_NAMES, type FlowFieldName } from './layout/flow-fields';
+import { getMean, getSum } from './math';
+import { isSlenderMotif, isStrokeType } from './motifs/motif';
+import { MOTIF_NAMES, MOTIFS, type MotifName } from './motifs/motif-catalog';
+
+/** The form that a feeling gives to a guide. Numbers run from 0 to 1 unless stated otherwise. */
+export type Character = {
+  /** Relative frequency of each element type. */
+  elementMix: Partial<Record<ElementType, number>>;
+  dominantMotifs: MotifName[];
+  /** At least one for each type in `elementMix`. */
+  supportMotifs: MotifName[];
+  compositions: FlowFieldName[];
+  /** 0 points right, 90 up and -90 down. */
+  directionsDegrees: number[];
+  /** From straight to deeply bent. */
+  curvature: number;
+  /** From long repeats to short ones. */
+  rhythm: number;
+  /** From even to erratic. */
+  irregularity: number;
+  /** From thin strokes to thick ones. */
+  weight: number;
+  /** From small elements to large ones. */
+  size: number;
+  /** From close elements to distant ones. */
+  spacing: number;
+  /** From -1 (the dominant element is always high) to 1 (always low). */
+  verticalBias: number;
+};
+
+// JSON imports type names as plain strings. character.test.ts checks each name and range.
+const BUILT_IN_CHARACTERS = builtInFeelings as Record<BuiltInFeelingId, Character>;
+
+function createNeutralCharacter(elementTypes: readonly ElementType[]): Character {
+  const motifNames = MOTIF_NAMES.filter((name) => elementTypes.includes(MOTIFS[name].type));
+  const broadMotifNames = motifNames.filter((name) => !isSlenderMotif(MOTIFS[name]));
+  const strokeMotifNames = broadMotifNames.filter((name) => isStrokeType(MOTIFS[name].type));
+  return {
+    elementMix: Object.fromEntries(elementTypes.map((type) => [type, 1])),
+    dominantMotifs: strokeMotifNames.length > 0 ? strokeMotifNames : broadMotifNames,
+    supportMotifs: motifNames,
+    compositions: FLOW_FIELD_NAMES,
+    directionsDegrees: [0, 35, 65, -35, -65],
+    curvature: 0.5,
+    rhythm: 0.5,
+    irregularity: 0.4,
+    weight: 0.5,
+    size: 0.6,
+    spacing: 0.4,
+    verticalBias: 0,
+  };
+}
+
+function getCharacter(feelingId: string, customFeelings: readonly CustomFeeling[]): Character {
+  if (isBuiltInFeelingId(feelingId)) return BUILT_IN_CHARACTERS[feelingId];
+  const customFeeling = customFeelings.find((feeling) => feeling.id === feelingId);
+  return createNeutralCharacter(customFeeling?.elements ?? ELEMENT_TYPES);
+}
+
+function getElementShare({ elementMix }: Character, type: ElementType): number {
+  return (elementMix[type] ?? 0) / getSum(Object.values(elementMix));
+}
+
+/** Averages the feelings' numbers and joins their lists. The order of `feelingIds` has no effect. */
+export function blendCharacters(
+  feelingIds: readonly string[],
+  customFeelings: readonly CustomFeeling[],
+): Character {
+  const characters = [...feelingIds].sort().map((id) => getCharacter(id, customFeelings));
+  const blendValues = (getValue: (character: Character) => number) =>
+    getMean(characters.map(getValue));
+  return {
+    elementMix: Object.fromEntries(
+      ELEMENT_TYPES.map((type) => [type, blendValues((item) => getElementShare(item, type))]),
+    ),
+    dominantMotifs: characters.flatMap((item) => item.dominantMotifs),
+    supportMotifs: characters.flatMap((item) => item.supportMotifs),
+    compositions: characters.flatMap((item) => item.compositions),
+    directionsDegrees: characters.flatMap((item) => item.directionsDegrees),
+    curvature: blendValues((item) => item.curvature),
+    rhythm: blendValues((item) => item.rhythm),
+    irregularity: blendValues((item) => item.irregularity),
+    weight: blendValues((item) => item.weight),
+    size: blendValues((item) => item.size),
+    spacing: blendValues((item) => item.spacing),
+    verticalBias: blendValues((item) => item.verticalBias),
+  };
+}

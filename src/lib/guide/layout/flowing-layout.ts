@@ -1,0 +1,39 @@
+import type { Motif } from '../motifs/motif';
+import { NARROW_MOTIFS } from '../motifs/motif-catalog';
+import type { MotifSelection } from '../select-motifs';
+import { isBalanced, isOffCenter, isTraceable } from './layout-rules';
+import { addElement, type LayoutState, type PlacedElement } from './layout-state';
+import { placeDominant } from './place-dominant';
+import { placeRegion } from './place-region';
+import { placeSupport } from './place-support';
+
+function placeFirstFittingMotif(motifs: Motif[], state: LayoutState): PlacedElement | null {
+  for (const motif of motifs) {
+    const element =
+      motif.type === 'region'
+        ? placeRegion(motif, state.composition.area, state)
+        : placeSupport(motif, state);
+    if (element) return element;
+  }
+  return null;
+}
+
+/**
+ * Places the dominant element, then fits the others around it along the flow. Returns null when an
+ * element has no room or breaks a rule.
+ */
+export function createFlowingLayout(
+  { dominant, supports, fallbacks }: MotifSelection,
+  state: LayoutState,
+): PlacedElement[] | null {
+  const dominantElement = placeDominant(dominant, state);
+  if (!isOffCenter(dominantElement) || !isTraceable(dominantElement)) return null;
+  addElement(state, dominantElement);
+
+  for (const motif of supports) {
+    const element = placeFirstFittingMotif([motif, NARROW_MOTIFS[motif.type], ...fallbacks], state);
+    if (!element) return null;
+    addElement(state, element);
+  }
+  return isBalanced(state.elements, state.composition.area) ? state.elements : null;
+}
