@@ -13,7 +13,7 @@ export const FEATURED_PAGES: SamplePage[] = [
         daysAgo: 0,
         hour: 21,
         isDraft: true,
-        seed: 101,
+        seed: 401,
         feelingsBefore: ['curious'],
         intensityBefore: 3,
         intention: 'leaveTrace',
@@ -27,7 +27,7 @@ export const FEATURED_PAGES: SamplePage[] = [
       {
         daysAgo: 10,
         hour: 19,
-        seed: 102,
+        seed: 502,
         feelingsBefore: ['anxious'],
         intensityBefore: 3,
         intention: 'drawFreely',
@@ -43,7 +43,7 @@ export const FEATURED_PAGES: SamplePage[] = [
       {
         daysAgo: 2,
         hour: 20,
-        seed: 103,
+        seed: 303,
         feelingsBefore: ['tired'],
         intensityBefore: 2,
         intention: 'slowDown',
@@ -63,7 +63,7 @@ export const FEATURED_PAGES: SamplePage[] = [
       {
         daysAgo: 4,
         hour: 11,
-        seed: 104,
+        seed: 204,
         feelingsBefore: ['joyful', 'grateful'],
         intensityBefore: 4,
         intention: 'leaveTrace',
@@ -83,7 +83,7 @@ export const FEATURED_PAGES: SamplePage[] = [
       {
         daysAgo: 6,
         hour: 8,
-        seed: 105,
+        seed: 605,
         feelingsBefore: ['hopeful'],
         intensityBefore: 3,
         intention: 'leaveTrace',
@@ -138,7 +138,7 @@ export const FEATURED_PAGES: SamplePage[] = [
       {
         daysAgo: 13,
         hour: 16,
-        seed: 108,
+        seed: 408,
         feelingsBefore: ['calm'],
         intensityBefore: 2,
         intention: 'slowDown',
