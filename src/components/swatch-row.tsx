@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useColorLabel } from '@/hooks/use-color-label';
 
 /** A read-only row of a layer's colours. */
 export function SwatchRow({ colors }: { colors: readonly string[] }) {
   const { t } = useTranslation();
-  const label = t('pageDetail.colors', { count: colors.length, colors: colors.join(', ') });
+  const getColorLabel = useColorLabel();
+  const colorNames = colors.map(getColorLabel).join(', ');
+  const label = t('pageDetail.colors', { count: colors.length, colors: colorNames });
 
   return (
     <View accessible role="img" aria-label={label} style={styles.row}>

@@ -31,7 +31,7 @@ it('shows every field of a layer', async () => {
     shift: 'easing',
     reflection: 'The loops got wider.',
     materials: ['watercolour', 'Tea'],
-    colors: ['#3d5a80', '#e9c46a'],
+    colors: ['#2c3f66', '#e9c46a'],
     durationSec: 720,
   });
 
@@ -41,7 +41,7 @@ it('shows every field of a layer', async () => {
   expect(screen.getByLabelText('After: Calm, Tender, Intensity 2 of 5')).toBeOnTheScreen();
   expect(screen.getByText('A long day.')).toBeOnTheScreen();
   expect(screen.getByText('The loops got wider.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Colours: #3d5a80, #e9c46a')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Colours: Navy, #E9C46A')).toBeOnTheScreen();
   expect(
     screen.getByText('12 min · Watercolour · Tea · Slow down · Easing · Static'),
   ).toBeOnTheScreen();
