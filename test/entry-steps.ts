@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { readJournal } from './fixtures';
-import { adjustSlider, enterText, openTab, pressControl } from './render-app';
+import { readJournal, storeLayerFixture } from './fixtures';
+import { adjustSlider, enterText, openTab, pressControl, renderApp } from './render-app';
+import { createTestServices } from './services/test-services';
 
 export async function pressCheckboxes(names) {
   for (const name of names) await pressControl(name, 'checkbox');
@@ -68,4 +69,13 @@ export async function fillReflection({
 export function readStoredLayers(services) {
   const journal = readJournal(services);
   return journal.listLayerEntries().map(({ id }) => journal.readLayer(id));
+}
+
+/** Launches the app with one stored draft, which has `layerFields`, and resumes it. */
+export async function resumeDraftFixture(layerFields) {
+  const services = createTestServices();
+  storeLayerFixture(services, layerFields);
+  await renderApp(services);
+  await pressControl(/Resume/);
+  return services;
 }

@@ -29,13 +29,13 @@ const styles = StyleSheet.create((theme) => ({
   tooltip: {
     position: 'absolute',
     bottom: '100%',
-    left: -theme.spacing[5],
-    right: -theme.spacing[5],
+    left: -theme.spacing[4],
+    right: -theme.spacing[4],
     alignItems: 'center',
     pointerEvents: 'none',
   },
   body: {
-    paddingHorizontal: theme.spacing[3],
+    paddingHorizontal: theme.spacing[2],
     paddingVertical: theme.spacing[1],
     borderRadius: theme.radii.medium,
     backgroundColor: theme.colors.textPrimary,
