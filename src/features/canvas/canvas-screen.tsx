@@ -1,13 +1,24 @@
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
 import { ScreenLayout } from '@/components/screen-layout';
-import { ScreenTitle } from '@/components/screen-title';
+import { useAppStatus } from '@/hooks/use-app-status';
+import type { RootStackScreenProps } from '@/navigation/types';
+import { CanvasProvider } from './canvas-context';
+import { CanvasStage } from './canvas-stage';
+import { CanvasControls } from './controls/canvas-controls';
+import { CanvasHeader } from './controls/canvas-header';
+import { ForegroundSession } from './session/foreground-session';
 
-export function CanvasScreen() {
-  const { t } = useTranslation();
+export function CanvasScreen({ route }: RootStackScreenProps<'Canvas'>) {
+  const isFocused = useIsFocused();
+  const appStatus = useAppStatus();
 
   return (
-    <ScreenLayout>
-      <ScreenTitle variant="display" title={t('common.appName')} />
-    </ScreenLayout>
+    <CanvasProvider layerId={route.params.layerId}>
+      {isFocused && appStatus === 'active' && <ForegroundSession />}
+      <ScreenLayout header={<CanvasHeader />} isScrollable={false}>
+        <CanvasStage />
+        <CanvasControls />
+      </ScreenLayout>
+    </CanvasProvider>
   );
 }

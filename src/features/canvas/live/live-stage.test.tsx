@@ -1,0 +1,153 @@
+import { act, screen } from '@testing-library/react-native';
+import { createScriptedCamera } from '../../../../dev/camera/scripted-camera';
+import { TILTED_SHEET_CORNERS } from '../../../../dev/camera/scripted-tracker';
+import {
+  emitPose,
+  getAnimatedPathData,
+  openCanvas,
+  setAppStatus,
+} from '../../../../test/canvas-steps';
+import { advanceTime, pressControl } from '../../../../test/render-app';
+import { createTestServices } from '../../../../test/services/test-services';
+
+async function openLiveCanvas(cameraOptions = {}) {
+  const services = createTestServices({ camera: createScriptedCamera(cameraOptions) });
+  const canvas = await openCanvas({ mode: 'live' }, services);
+  await advanceTime();
+  return canvas;
+}
+
+const queryStaticOffer = () => screen.queryByRole('button', { name: 'Switch to Static' });
+const isCameraOn = (services) => services.camera.getPreviewProps() !== null;
+
+it('draws the corner marks on the tracked corners', async () => {
+  await openLiveCanvas();
+
+  const [pathData] = getAnimatedPathData('corner-marks');
+
+  expect(
+    pathData
+      .split('M')
+      .slice(1)
+      .map((mark) => mark.split('L')[1]),
+  ).toEqual(['36.00,52.00', '243.00,40.00', '276.00,340.00', '39.00,356.00']);
+});
+
+it('shows the current tracking status', async () => {
+  const { services } = await openLiveCanvas();
+  expect(screen.getByText('Tracking')).toBeOnTheScreen();
+
+  await emitPose(services, TILTED_SHEET_CORNERS, 'unstable');
+  expect(screen.getByText('Unstable')).toBeOnTheScreen();
+
+  await emitPose(services, null, 'lost');
+  expect(screen.getByText('Lost')).toBeOnTheScreen();
+});
+
+describe('offer of Static', () => {
+  async function loseSheet(services, durationMs) {
+    await emitPose(services, TILTED_SHEET_CORNERS, 'tracking');
+    await emitPose(services, null, 'lost');
+    await advanceTime(durationMs);
+  }
+
+  it('appears only after three unbroken seconds of Lost', async () => {
+    const { services } = await openLiveCanvas();
+
+    await loseSheet(services, 2900);
+    await loseSheet(services, 2900);
+    expect(queryStaticOffer()).not.toBeOnTheScreen();
+
+    await advanceTime(100);
+    expect(queryStaticOffer()).toBeOnTheScreen();
+  });
+
+  it('switches the mode and keeps the guide', async () => {
+    const { services, readRecords } = await openLiveCanvas();
+    await pressControl('Mirror', 'switch');
+    await loseSheet(services, 3000);
+
+    await pressControl('Switch to Static');
+
+    expect(readRecords()).toMatchObject({
+      layer: { mode: 'static' },
+      guideParams: { transform: { mirrored: true } },
+    });
+    expect(isCameraOn(services)).toBe(false);
+  });
+
+  it('does not return once dismissed', async () => {
+    const { services } = await openLiveCanvas();
+    await loseSheet(services, 3000);
+
+    await pressControl('Dismiss');
+    await loseSheet(services, 5000);
+
+    expect(queryStaticOffer()).not.toBeOnTheScreen();
+  });
+});
+
+describe('camera', () => {
+  it('runs only while the app is active', async () => {
+    const { services } = await openLiveCanvas();
+
+    await setAppStatus(services, 'background');
+    expect(isCameraOn(services)).toBe(false);
+
+    await setAppStatus(services, 'active');
+    expect(isCameraOn(services)).toBe(true);
+  });
+
+  it('stops beneath Reflection', async () => {
+    const { services } = await openLiveCanvas();
+
+    await pressControl('Done');
+
+    expect(isCameraOn(services)).toBe(false);
+  });
+
+  it('offers Static when its permission is denied', async () => {
+    const { readRecords } = await openLiveCanvas({ permissionAfterRequest: 'denied' });
+
+    await pressControl('Use Static');
+
+    expect(readRecords().layer.mode).toBe('static');
+  });
+
+  it('starts after its permission is granted in the system settings', async () => {
+    const { services } = await openLiveCanvas({ permission: 'blocked' });
+    await pressControl('Open Settings');
+
+    await setAppStatus(services, 'background');
+    services.camera.setPermission('granted');
+    await setAppStatus(services, 'active');
+
+    expect(isCameraOn(services)).toBe(true);
+  });
+
+  it('restarts on request after a failure', async () => {
+    const { services } = await openLiveCanvas();
+    act(() => services.camera.failPreview());
+    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+
+    await pressControl('Try again');
+
+    expect(isCameraOn(services)).toBe(true);
+  });
+
+  it.each([
+    ['granted', 'live'],
+    ['denied', 'static'],
+  ])(
+    'with its permission %s, choosing Live in More saves the mode %s',
+    async (permissionAfterRequest, expectedMode) => {
+      const camera = createScriptedCamera({ permissionAfterRequest });
+      const { readRecords } = await openCanvas({}, createTestServices({ camera }));
+
+      await pressControl('More');
+      await pressControl('Live', 'radio');
+
+      expect(readRecords().layer.mode).toBe(expectedMode);
+    },
+  );
+});

@@ -1,0 +1,82 @@
+import { createRectangleQuad } from '@/lib/geometry/quad';
+import { createLiveStore } from './live-store';
+
+const A_SERIES_ASPECT = 210 / 297;
+const UPRIGHT_SHEET = createRectangleQuad({ x: 0.2, y: 0.2 }, { width: 0.56, height: 0.6 });
+
+const shiftCorners = (corners, shift) => corners.map((_, index) => corners[(index + shift) % 4]);
+
+/** Returns `UPRIGHT_SHEET` rotated clockwise about the centre of a 3:4 frame. */
+function rotateSheet(degrees) {
+  const cosine = Math.cos((degrees * Math.PI) / 180);
+  const sine = Math.sin((degrees * Math.PI) / 180);
+  return UPRIGHT_SHEET.map((corner) => {
+    const x = (corner.x - 0.5) * 3;
+    const y = (corner.y - 0.5) * 4;
+    return { x: (cosine * x - sine * y) / 3 + 0.5, y: (sine * x + cosine * y) / 4 + 0.5 };
+  });
+}
+
+/** Each pose is `[corners, status]`. Returns the page's corners after the last one. */
+function applyPoses(poses, paperAspect = A_SERIES_ASPECT) {
+  const store = createLiveStore({ page: { paperAspect }, layer: {} });
+  for (const [corners, status] of poses) store.getState().applyPose(corners, status);
+  return store.getState().sheetCorners;
+}
+
+it('centres a page of the right shape in the frame before any pose', () => {
+  const [topLeft, , bottomRight] = applyPoses([[null, 'lost']], 1);
+
+  expect(topLeft).toEqual({ x: expect.closeTo(0.07), y: expect.closeTo(0.1775) });
+  expect(bottomRight).toEqual({ x: expect.closeTo(0.93), y: expect.closeTo(0.8225) });
+});
+
+it.each([0, 1, 2, 3])('shows the page upright when the tracker starts at corner %d', (shift) => {
+  expect(applyPoses([[shiftCorners(UPRIGHT_SHEET, shift), 'tracking']])).toEqual(UPRIGHT_SHEET);
+});
+
+it('maps the long side of a portrait page to the long side of a sideways sheet', () => {
+  expect(applyPoses([[shiftCorners(rotateSheet(80), 3), 'tracking']])).toEqual(rotateSheet(80));
+});
+
+it('shows a landscape page upright on a sideways sheet', () => {
+  const corners = applyPoses([[rotateSheet(80), 'tracking']], 1 / A_SERIES_ASPECT);
+
+  expect(corners).toEqual(shiftCorners(rotateSheet(80), 3));
+});
+
+it('follows a sheet that is turned upside down', () => {
+  const poses = [0, 30, 60, 90, 120, 150, 180].map((degrees) => [rotateSheet(degrees), 'tracking']);
+
+  expect(applyPoses(poses)).toEqual(rotateSheet(180));
+});
+
+it('takes the corner order nearest to the last pose after a loss', () => {
+  const poses = [60, 90, 120, 150].map((degrees) => [rotateSheet(degrees), 'tracking']);
+
+  const corners = applyPoses([
+    ...poses,
+    [null, 'lost'],
+    [shiftCorners(rotateSheet(170), 2), 'tracking'],
+  ]);
+
+  expect(corners).toEqual(rotateSheet(170));
+});
+
+it.each(['unstable', 'lost'])('holds the last pose while %s', (status) => {
+  expect(
+    applyPoses([
+      [UPRIGHT_SHEET, 'tracking'],
+      [rotateSheet(20), status],
+    ]),
+  ).toEqual(UPRIGHT_SHEET);
+});
+
+it('ignores a movement of less than a pixel', () => {
+  expect(
+    applyPoses([
+      [UPRIGHT_SHEET, 'tracking'],
+      [rotateSheet(0.02), 'tracking'],
+    ]),
+  ).toEqual(UPRIGHT_SHEET);
+});

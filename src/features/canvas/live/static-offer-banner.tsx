@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { useLiveStore, useSessionStore } from '../canvas-context';
+
+const LOST_TIMEOUT_MS = 3000;
+
+/** Offers Static once the sheet has been lost for `LOST_TIMEOUT_MS` without a break. */
+export function StaticOfferBanner() {
+  const { t } = useTranslation();
+  const setMode = useSessionStore((state) => state.setMode);
+  const isLost = useLiveStore((state) => state.status === 'lost');
+  const isDismissed = useLiveStore((state) => state.isStaticOfferDismissed);
+  const dismissStaticOffer = useLiveStore((state) => state.dismissStaticOffer);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+
+  useEffect(() => {
+    if (!isLost) return;
+    const timeoutId = setTimeout(() => setHasTimedOut(true), LOST_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      setHasTimedOut(false);
+    };
+  }, [isLost]);
+
+  if (!hasTimedOut || isDismissed) return null;
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.container}>
+      <Banner message={t('live.staticOffer.message')} onDismiss={dismissStaticOffer}>
+        <Button
+          variant="link"
+          label={t('live.staticOffer.action')}
+          onPress={() => setMode('static')}
+        />
+      </Banner>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  container: {
+    position: 'absolute',
+    left: theme.spacing[3],
+    right: theme.spacing[3],
+    bottom: 0,
+    maxHeight: '100%',
+  },
+}));

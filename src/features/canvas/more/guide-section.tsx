@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/list-row';
+import { RowGroup } from '@/components/row-group';
+import { Section } from '@/components/section';
+import { useSessionStore } from '../canvas-context';
+import { useGuidePosition } from '../controls/use-guide-position';
+
+type GuideSectionProps = { onAdjustPosition(): void; onClose(): void };
+
+export function GuideSection({ onAdjustPosition, onClose }: GuideSectionProps) {
+  const { t } = useTranslation();
+  const { resetPosition } = useGuidePosition();
+  const isLocked = useSessionStore((state) => state.guideState.locked);
+
+  function handleResetPress(): void {
+    resetPosition();
+    onClose();
+  }
+
+  return (
+    <Section label={t('canvas.guide')} detail={isLocked ? t('canvas.more.unlockHint') : undefined}>
+      <RowGroup>
+        <ListRow
+          icon="move-outline"
+          label={t('canvas.more.adjustPosition')}
+          description={t('canvas.more.gestureHint')}
+          isDisabled={isLocked}
+          onPress={onAdjustPosition}
+        />
+        <ListRow
+          icon="locate-outline"
+          label={t('canvas.position.actions.reset')}
+          accessory={null}
+          isDisabled={isLocked}
+          onPress={handleResetPress}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

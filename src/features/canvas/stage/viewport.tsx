@@ -1,0 +1,43 @@
+import { type PropsWithChildren, useLayoutEffect, useMemo } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native-unistyles';
+import { fitAspect } from '@/lib/geometry/quad';
+import type { TransformTarget } from '@/lib/geometry/touch-transform';
+import { useCanvas, useStageStore } from '../canvas-context';
+import { useTransformGesture } from './use-transform-gesture';
+
+type ViewportProps = PropsWithChildren<{
+  aspect: number;
+  /** The least distance from the stage's edges, in points. */
+  margin?: number;
+  gestureTarget: TransformTarget | null;
+}>;
+
+/** Centres `children` in the stage, in the largest box of `aspect`. The whole stage takes touches. */
+export function Viewport({ aspect, margin = 0, gestureTarget, children }: ViewportProps) {
+  const { stageStore } = useCanvas();
+  const stageSize = useStageStore((state) => state.stageSize);
+  const gesture = useTransformGesture(gestureTarget);
+
+  const viewportSize = useMemo(() => {
+    const width = Math.max(stageSize.width - 2 * margin, 0);
+    const height = Math.max(stageSize.height - 2 * margin, 0);
+    return fitAspect(aspect, { width, height });
+  }, [aspect, margin, stageSize]);
+
+  useLayoutEffect(() => stageStore.setState({ viewportSize }), [stageStore, viewportSize]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.touchArea}>
+        <View style={[styles.viewport, viewportSize]}>{children}</View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
+  viewport: { pointerEvents: 'box-only' },
+});

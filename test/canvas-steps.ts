@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { readJournal, storeLayerFixture } from './fixtures';
+import { advanceTime, pressControl, renderApp } from './render-app';
+import { createTestServices } from './services/test-services';
+
+/** The camera frame fills a stage of this size exactly. */
+const STAGE_SIZE = { width: 300, height: 400 };
+const FRAME_DURATION_MS = 16;
+/** The values that Gesture Handler's native modules send. */
+const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
+
+/** Opens the Journal's only draft at its Canvas, and lays the stage out. */
+export async function resumeCanvas() {
+  await pressControl(/Resume/);
+  fireEvent(screen.getByTestId('canvas-stage'), 'layout', { nativeEvent: { layout: STAGE_SIZE } });
+  await advanceTime();
+}
+
+/** Starts the app on the Canvas of a new draft, which is Static unless `layerFields` has a mode. */
+export async function openCanvas(layerFields = {}, services = createTestServices()) {
+  const layer = storeLayerFixture(services, { draftStep: 'canvas', ...layerFields });
+  await renderApp(services);
+  await resumeCanvas();
+  return { services, readRecords: () => readJournal(services).readLayerRecords(layer.id) };
+}
+
+/** Moves fingers in straight lines over the stage. Each finger is `{ from, to }`, in points. */
+export async function performGesture(fingers, frameCount = 10) {
+  const { handlerTag } = getByGestureTestId('stage-gesture');
+
+  function emitTouches(eventType, fraction) {
+    const touches = fingers.map(({ from, to }, id) => ({
+      id,
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    }));
+    const event = { handlerTag, eventType, allTouches: touches, changedTouches: touches };
+    act(() => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+  }
+
+  emitTouches(TOUCH_EVENT_TYPES.down, 0);
+  for (let frameIndex = 1; frameIndex <= frameCount; frameIndex += 1) {
+    emitTouches(TOUCH_EVENT_TYPES.move, frameIndex / frameCount);
+    await advanceTime(FRAME_DURATION_MS);
+  }
+  emitTouches(TOUCH_EVENT_TYPES.up, 1);
+  const endEvent = { handlerTag, oldState: State.ACTIVE, state: State.END };
+  act(() => DeviceEventEmitter.emit('onGestureHandlerStateChange', endEvent));
+  await advanceTime(2 * FRAME_DURATION_MS);
+}
+
+export async function emitPose(services, corners, status) {
+  act(() => services.camera.emitPose(corners, status));
+  await advanceTime(3 * FRAME_DURATION_MS);
+}
+
+export async function setAppStatus(services, status) {
+  act(() => services.appState.setStatus(status));
+  await advanceTime(0);
+}
+
+/** Returns the path data that Reanimated has set on each path with `testID`. */
+export function getAnimatedPathData(testID = 'guide-path') {
+  return screen.UNSAFE_root.findAll(
+    ({ props }) => props.testID === testID && props.jestAnimatedProps,
+    { deep: false },
+  ).map(({ props }) => props.jestAnimatedProps.value.d);
+}
