@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useGuardedWrite } from '@/hooks/use-guarded-write';
 import type { Layer } from '@/models/layer';
 import { useJournalStore } from '@/store/stores';
-import { ConfirmSheet } from './confirm-sheet';
+import { DeletionConfirmation } from './deletion-confirmation';
 
 type DraftDiscardConfirmationProps = { draftLayer: Layer; onClose(): void };
 
@@ -10,21 +9,14 @@ type DraftDiscardConfirmationProps = { draftLayer: Layer; onClose(): void };
 export function DraftDiscardConfirmation({ draftLayer, onClose }: DraftDiscardConfirmationProps) {
   const { t } = useTranslation();
   const deleteLayer = useJournalStore((state) => state.deleteLayer);
-  const runGuardedWrite = useGuardedWrite();
-
-  function discardDraft(): void {
-    runGuardedWrite(() => deleteLayer(draftLayer));
-    onClose();
-  }
 
   return (
-    <ConfirmSheet
-      isOpen
+    <DeletionConfirmation
       title={t('journal.discardDraft.title')}
       message={t('journal.discardDraft.message')}
       confirmLabel={t('journal.discardDraft.confirm')}
-      onConfirm={discardDraft}
-      onCancel={onClose}
+      onDelete={() => deleteLayer(draftLayer)}
+      onClose={onClose}
     />
   );
 }

@@ -1,27 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/confirm-sheet';
+import { DeletionConfirmation } from '@/components/deletion-confirmation';
 import { IconButton } from '@/components/icon-button';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Sheet } from '@/components/sheet';
-import { useGuardedWrite } from '@/hooks/use-guarded-write';
 import { useJournalStore } from '@/store/stores';
 
 /** The header button that opens the actions on a whole page. */
 export function PageMenu({ pageId, layerCount }: { pageId: string; layerCount: number }) {
   const { t } = useTranslation();
   const deletePage = useJournalStore((state) => state.deletePage);
-  const runGuardedWrite = useGuardedWrite();
   const [openSheet, setOpenSheet] = useState<'menu' | 'deleteConfirmation' | null>(null);
 
   function closeSheet(): void {
     setOpenSheet(null);
-  }
-
-  function confirmDeletion(): void {
-    runGuardedWrite(() => deletePage(pageId));
-    closeSheet();
   }
 
   return (
@@ -42,14 +35,15 @@ export function PageMenu({ pageId, layerCount }: { pageId: string; layerCount: n
           />
         </RowGroup>
       </Sheet>
-      <ConfirmSheet
-        isOpen={openSheet === 'deleteConfirmation'}
-        title={t('pageDetail.deletePage.title')}
-        message={t('pageDetail.deletePage.message', { count: layerCount })}
-        confirmLabel={t('pageDetail.deletePage.action')}
-        onConfirm={confirmDeletion}
-        onCancel={closeSheet}
-      />
+      {openSheet === 'deleteConfirmation' && (
+        <DeletionConfirmation
+          title={t('pageDetail.deletePage.title')}
+          message={t('pageDetail.deletePage.message', { count: layerCount })}
+          confirmLabel={t('pageDetail.deletePage.action')}
+          onDelete={() => deletePage(pageId)}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }
