@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import type { FileReader, FileStore } from '@/services/file-store';
+import { assertRelativePath, type FileReader, type FileStore } from '@/services/file-store';
 import type { StorageMap } from './persistent-map';
 
 function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
@@ -23,6 +23,7 @@ export function createMemoryFileReader(bytes: Uint8Array): FileReader {
 /** A file store over `files`, which maps each path to its content. */
 export function createMemoryFileStore(files: StorageMap<Uint8Array> = new Map()): FileStore {
   function listDescendantPaths(directoryPath: string): string[] {
+    assertRelativePath(directoryPath);
     return Array.from(files.keys()).filter((path) => path.startsWith(`${directoryPath}/`));
   }
 
@@ -35,6 +36,7 @@ export function createMemoryFileStore(files: StorageMap<Uint8Array> = new Map())
       return bytes;
     },
     writeFile(path, content) {
+      assertRelativePath(path);
       files.set(path, typeof content === 'string' ? strToU8(content) : content);
     },
     openReader: (path) => createMemoryFileReader(fileStore.readBytes(path)),
@@ -47,6 +49,7 @@ export function createMemoryFileStore(files: StorageMap<Uint8Array> = new Map())
       };
     },
     moveFile(sourcePath, targetPath) {
+      assertRelativePath(targetPath);
       files.set(targetPath, fileStore.readBytes(sourcePath));
       files.delete(sourcePath);
     },
