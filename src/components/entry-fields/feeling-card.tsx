@@ -9,6 +9,8 @@ import { Typography } from '../typography';
 
 /** At the default text size. Cards that cannot have this width side by side are stacked. */
 const MIN_CARD_WIDTH = 128;
+/** At this ratio the longest built-in feeling fits on one line of a half-width card. */
+const FONT_SIZE_PER_SCREEN_WIDTH = 0.048;
 
 type FeelingCardProps = {
   title: string;
@@ -46,7 +48,7 @@ export function FeelingCard({ title, feelingIds, intensity, onPress }: FeelingCa
       </View>
       <View style={styles.feelings}>
         {feelingIds.map((feelingId) => (
-          <Typography key={feelingId} variant="subheading">
+          <Typography key={feelingId} variant="subheading" style={styles.feeling}>
             {getFeelingLabel(feelingId)}
           </Typography>
         ))}
@@ -82,4 +84,10 @@ const styles = StyleSheet.create((theme, runtime) => ({
     minHeight: theme.text.caption.lineHeight,
   },
   feelings: { flexGrow: 1 },
+  feeling: {
+    fontSize: Math.min(
+      theme.text.subheading.fontSize,
+      runtime.screen.width * FONT_SIZE_PER_SCREEN_WIDTH,
+    ),
+  },
 }));

@@ -31,6 +31,7 @@ const styles = StyleSheet.create((theme) => ({
     bottom: '100%',
     left: -theme.spacing[4],
     right: -theme.spacing[4],
+    marginBottom: -theme.spacing[2],
     alignItems: 'center',
     pointerEvents: 'none',
   },
