@@ -57,6 +57,7 @@ export const DESK_NAMES = Object.keys(DESK_FACTORIES) as DeskName[];
 const DESK_OBJECTS: Record<string, Shape[]> = {
   pencil: [{ points: createRectangle(0.92, 0, 0.035, 0.8), color: '#d9a520' }],
   eraser: [{ points: createRectangle(1, 0, 0.12, 0.22), color: '#f1ece6' }],
+  phone: [{ points: createRectangle(1.1, 0, 0.34, 0.72), color: '#17171b' }],
   mug: [
     { points: createEllipse(1.12, 0, 0.21), color: '#ebe9e4' },
     { points: createEllipse(1.12, 0, 0.17), color: '#40260f' },

@@ -1,6 +1,7 @@
 import type { Random } from '@/lib/random';
 import { createScene, moveCamera, moveSheet, type Scene } from './scene';
 import { SEQUENCE_DURATION_S, SEQUENCE_FACTORIES } from './sequences';
+import { createRectangle } from './shapes';
 
 function createSequenceStill(name: keyof typeof SEQUENCE_FACTORIES, random: Random): Scene {
   return SEQUENCE_FACTORIES[name](random).getScene(random.getNumber(0, SEQUENCE_DURATION_S));
@@ -11,7 +12,15 @@ function createRotatedStill(random: Random): Scene {
   return moveSheet(scene, { rotation: random.getNumber(0, Math.PI) });
 }
 
+/** The board is a second, larger rectangle around the sheet. */
+export function createDrawingBoardStill(random: Random): Scene {
+  const scene = moveCamera(createScene(random), { distance: 0.3 });
+  const board = { points: createRectangle(0, 0, 1.25, 1.7), color: '#8a6844' };
+  return { ...scene, sheetShapes: [board, ...scene.sheetShapes] };
+}
+
 export function createSheetStill(random: Random): Scene {
+  if (random.getBoolean(0.1)) return createDrawingBoardStill(random);
   if (random.getBoolean(0.3)) return createRotatedStill(random);
   const name = random.pickItem([
     'dimming light',

@@ -1,30 +1,38 @@
+import { isConvexClockwise } from '@/lib/geometry/polygon';
 import { createRectangleQuad } from '@/lib/geometry/quad';
 import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
 import { matchCornerOrder, scaleCorners } from './corners';
-import { findCandidateQuads } from './detection/candidate-quads';
-import { mergeSegments } from './detection/edge-lines';
+import { findCandidates } from './detection/candidate-quads';
+import { linkEdgePoints } from './detection/edge-chains';
 import { findEdgePoints } from './detection/edge-points';
-import { findLineSegments } from './detection/line-segments';
+import { findLineCorners } from './detection/line-corners';
+import { createLineSegment } from './detection/line-segments';
+import { mergeSegments } from './detection/merge-segments';
+import { selectSheet } from './detection/select-sheet';
 import { downsampleFrame, getDownsampleFactor } from './downsample-frame';
 import { fitCorners } from './outline/fit-corners';
-import { getSupport, measureOutline } from './outline/measure-outline';
+import { measureNearbyOutline } from './outline/measure-outline';
 
-/** Returns the sheet's corners in frame pixels, clockwise from the top left, or null if there is none. */
+function findSheet(frame: RgbaFrame): Quad | null {
+  const edgeMap = findEdgePoints(frame);
+  const segments = linkEdgePoints(edgeMap).map((chain) => createLineSegment(chain, frame));
+  const lines = mergeSegments(segments);
+  const candidates = findCandidates(findLineCorners(lines, frame));
+  return selectSheet(candidates, frame);
+}
+
+function refineCorners(corners: Quad, frame: RgbaFrame): Quad {
+  const refinedCorners = fitCorners(corners, measureNearbyOutline(frame, corners));
+  return isConvexClockwise(refinedCorners) ? refinedCorners : corners;
+}
+
+/** Returns the sheet's corners in frame pixels, clockwise from the top left, or null without one. */
 export function detectPaper(frame: RgbaFrame): Quad | null {
   const factor = getDownsampleFactor(frame);
   const workingFrame = downsampleFrame(frame, factor);
-  const lines = mergeSegments(findLineSegments(findEdgePoints(workingFrame)));
-  for (const quad of findCandidateQuads(lines, workingFrame, 3)) {
-    const outline = measureOutline(
-      workingFrame,
-      quad,
-      2,
-      (sample) => sample.strength / (sample.strength + 10),
-    );
-    if (getSupport(outline) < 0.55) continue;
-    const corners = scaleCorners(fitCorners(quad, outline), factor);
-    return matchCornerOrder(corners, createRectangleQuad({ x: 0, y: 0 }, frame));
-  }
-  return null;
+  const coarseCorners = findSheet(workingFrame);
+  if (!coarseCorners) return null;
+  const corners = scaleCorners(refineCorners(coarseCorners, workingFrame), factor);
+  return matchCornerOrder(corners, createRectangleQuad({ x: 0, y: 0 }, frame));
 }

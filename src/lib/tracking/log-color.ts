@@ -1,3 +1,7 @@
+import { clampNumber } from '@/lib/geometry/number';
+import type { Point } from '@/models/geometry';
+import type { RgbaFrame } from '@/models/tracking';
+
 /**
  * A colour as logarithmic luminance and two opponent chroma channels. A shadow or an exposure
  * change only adds a constant to `luma`, so the difference across an edge stays the same.
@@ -63,18 +67,31 @@ export function readLogColor(planes: LogColorPlanes, index: number): LogColor {
   };
 }
 
-export function subtractColors(first: LogColor, second: LogColor): LogColor {
+/** Returns the mean colour of the pixels at `points`, each moved by `offset` and kept in the frame. */
+export function getMeanColor(
+  { data, width, height }: RgbaFrame,
+  points: Point[],
+  offset: Point,
+): LogColor {
+  let red = 0;
+  let green = 0;
+  let blue = 0;
+  for (let index = 0; index < points.length; index++) {
+    const column = clampNumber(Math.floor(points[index].x + offset.x), 0, width - 1);
+    const row = clampNumber(Math.floor(points[index].y + offset.y), 0, height - 1);
+    const byteOffset = (row * width + column) * 4;
+    red += LOG_TABLE[2 * data[byteOffset]];
+    green += LOG_TABLE[2 * data[byteOffset + 1]];
+    blue += LOG_TABLE[2 * data[byteOffset + 2]];
+  }
   return {
-    luma: first.luma - second.luma,
-    blueYellow: first.blueYellow - second.blueYellow,
-    redGreen: first.redGreen - second.redGreen,
+    luma: (red + 2 * green + blue) / (4 * points.length),
+    blueYellow: (2 * blue - red - green) / points.length,
+    redGreen: (red - green) / points.length,
   };
 }
 
-/** A `lumaWeight` below 1 discounts the difference that lighting alone can cause. */
-export function getColorDistance(first: LogColor, second: LogColor, lumaWeight = 1): number {
-  const luma = (first.luma - second.luma) * lumaWeight;
-  const blueYellow = first.blueYellow - second.blueYellow;
-  const redGreen = first.redGreen - second.redGreen;
-  return Math.sqrt(luma * luma + blueYellow * blueYellow + redGreen * redGreen);
+/** Returns the `luma` of a grey pixel with a `level` from 0 to 255. */
+export function getGrayLuma(level: number): number {
+  return LOG_TABLE[2 * level];
 }

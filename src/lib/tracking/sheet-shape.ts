@@ -9,11 +9,14 @@ export type SheetShape = {
   skew: number;
 };
 
+/** A shape with its orientation: the sine of each side's angle to the image plane. */
+export type TiltedSheetShape = SheetShape & { firstTilt: number; secondTilt: number };
+
 /** Focal length ÷ long edge of the frame for a phone's main camera (about 28 mm equivalent). */
 const FOCAL_LENGTH_RATIO = 0.8;
 
 /** Returns the shape of the parallelogram in space that projects to `quad`. */
-export function getSheetShape([p0, p1, p2, p3]: Quad, { width, height }: Size): SheetShape {
+export function getSheetShape([p0, p1, p2, p3]: Quad, { width, height }: Size): TiltedSheetShape {
   const focalLength = FOCAL_LENGTH_RATIO * Math.max(width, height);
   // A corner's depth is proportional to the area of the triangle that the other corners form.
   const originDepth = getCrossProduct(p1, p2, p3);
@@ -30,5 +33,7 @@ export function getSheetShape([p0, p1, p2, p3]: Quad, { width, height }: Size): 
   return {
     logAspect: Math.log(firstLength / secondLength),
     skew: dotProduct / (firstLength * secondLength),
+    firstTilt: first.z / firstLength,
+    secondTilt: second.z / secondLength,
   };
 }

@@ -3,7 +3,7 @@ import type { RgbaFrame } from '@/models/tracking';
 import { createLogColorPlanes, type LogColorPlanes, writeLogColors } from '../log-color';
 import { getPeakOffset } from '../peak-offset';
 
-/** A position in frame pixels, with the unit normal of its edge. The normal's sign is arbitrary. */
+/** A position in frame pixels, with the unit normal that points to the whiter side of its edge. */
 export type EdgePoint = Point & { normalX: number; normalY: number; cellIndex: number };
 
 /** Edge points on a grid of `width` × `height` cells, with at most one point in a cell. */
@@ -12,7 +12,7 @@ export type EdgeMap = Size & { points: EdgePoint[] };
 export const CELL_SIZE_PX = 2;
 
 /** The weakest colour difference that counts as an edge, in `LogColor` units. */
-const MIN_GRADIENT = 9;
+const MIN_GRADIENT = 10;
 
 function createCellColors(frame: RgbaFrame, { width, height }: Size): LogColorPlanes {
   const planes = createLogColorPlanes(width * height);
@@ -45,18 +45,6 @@ function getSquaredGradients({ luma, blueYellow, redGreen }: LogColorPlanes, str
   return gradients;
 }
 
-function selectStrongestPlane(
-  { luma, blueYellow, redGreen }: LogColorPlanes,
-  before: number,
-  after: number,
-) {
-  const lumaStep = Math.abs(luma[after] - luma[before]);
-  const blueStep = Math.abs(blueYellow[after] - blueYellow[before]);
-  const redStep = Math.abs(redGreen[after] - redGreen[before]);
-  if (lumaStep >= blueStep && lumaStep >= redStep) return luma;
-  return blueStep >= redStep ? blueYellow : redGreen;
-}
-
 function getSobelGradient(plane: Int16Array, index: number, width: number): Point {
   const diagonal = plane[index + width + 1] - plane[index - width - 1];
   const antidiagonal = plane[index - width + 1] - plane[index + width - 1];
@@ -64,6 +52,32 @@ function getSobelGradient(plane: Int16Array, index: number, width: number): Poin
     x: 2 * (plane[index + 1] - plane[index - 1]) + diagonal + antidiagonal,
     y: 2 * (plane[index + width] - plane[index - width]) + diagonal - antidiagonal,
   };
+}
+
+/** Takes the direction from the channel that changes most between the cells at ±`stride`. */
+function getEdgeNormal(
+  { luma, blueYellow, redGreen }: LogColorPlanes,
+  index: number,
+  stride: number,
+  width: number,
+): Point {
+  const lumaStep = luma[index + stride] - luma[index - stride];
+  const blueStep = blueYellow[index + stride] - blueYellow[index - stride];
+  const redStep = redGreen[index + stride] - redGreen[index - stride];
+  let plane = luma;
+  let step = lumaStep;
+  if (blueStep * blueStep > step * step) {
+    plane = blueYellow;
+    step = blueStep;
+  }
+  if (redStep * redStep > step * step) {
+    plane = redGreen;
+    step = redStep;
+  }
+  const { x, y } = getSobelGradient(plane, index, width);
+  const whitenessStep = lumaStep + blueStep - redStep;
+  const scale = (whitenessStep * step < 0 ? -1 : 1) / (Math.sqrt(x * x + y * y) || 1);
+  return { x: x * scale, y: y * scale };
 }
 
 /** Finds the local maxima of the colour gradient in a half-size copy of `frame`. */
@@ -90,16 +104,13 @@ export function findEdgePoints(frame: RgbaFrame): EdgeMap {
       const after = gradients[cellIndex + stride];
       if (peak <= before || peak < after) continue;
 
-      const plane = selectStrongestPlane(planes, cellIndex - stride, cellIndex + stride);
-      const normal = getSobelGradient(plane, cellIndex, width);
-      const length = Math.sqrt(normal.x * normal.x + normal.y * normal.y);
-      if (length === 0) continue;
+      const normal = getEdgeNormal(planes, cellIndex, stride, width);
       const offset = getPeakOffset(before, peak, after);
       points.push({
         x: (column + 0.5 + (isVerticalEdge ? offset : 0)) * CELL_SIZE_PX,
         y: (row + 0.5 + (isVerticalEdge ? 0 : offset)) * CELL_SIZE_PX,
-        normalX: normal.x / length,
-        normalY: normal.y / length,
+        normalX: normal.x,
+        normalY: normal.y,
         cellIndex,
       });
     }

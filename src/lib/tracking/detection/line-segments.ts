@@ -1,63 +1,64 @@
+import { getDistance } from '@/lib/geometry/point';
 import type { Point } from '@/models/geometry';
-import type { EdgeMap, EdgePoint } from './edge-points';
+import type { RgbaFrame } from '@/models/tracking';
+import { type EdgeColors, getColorDistance } from '../color-difference';
+import { getMeanColor } from '../log-color';
 import { fitLine, getPointOnLine, getPositionOnLine, type Line } from './line';
 
-export type LineSegment = { line: Line; start: Point; end: Point; length: number; points: Point[] };
+export type LineSegment = EdgeColors & {
+  line: Line;
+  points: Point[];
+  start: Point;
+  end: Point;
+  length: number;
+  /** The colour distance between the two sides. */
+  contrast: number;
+  /** From 0 for noise to 1 for a clear step between two surfaces. */
+  weight: number;
+};
 
-const MIN_POINT_COUNT = 4;
+/** Far enough from an edge to be clear of its blur, and near enough to stay in a sheet's margin. */
+export const COLOR_SAMPLE_DISTANCE_PX = 3;
+const MAX_COLOR_SAMPLE_COUNT = 10;
 
-/** A point joins a segment when their normals differ by less than about 25°. */
-const MIN_NORMAL_COSINE = 0.9;
+/** A thin line is usually ink, but may be a sketchbook's crease or the shadow of a sheet's edge. */
+const THIN_LINE_WEIGHT = 0.6;
 
-/** Removes the connected points that share the direction of `seed` from `grid`, and returns them. */
-function extractRegion(seed: EdgePoint, grid: (EdgePoint | null)[], neighborOffsets: number[]) {
-  const region = [seed];
-  grid[seed.cellIndex] = null;
-  let sumX = seed.normalX;
-  let sumY = seed.normalY;
-  for (let index = 0; index < region.length; index++) {
-    const { cellIndex } = region[index];
-    const minAlignment = MIN_NORMAL_COSINE * Math.sqrt(sumX * sumX + sumY * sumY);
-    for (let offsetIndex = 0; offsetIndex < 8; offsetIndex++) {
-      const neighbor = grid[cellIndex + neighborOffsets[offsetIndex]];
-      if (!neighbor) continue;
-      const alignment = neighbor.normalX * sumX + neighbor.normalY * sumY;
-      const sign = alignment < 0 ? -1 : 1;
-      if (sign * alignment < minAlignment) continue;
-      sumX += sign * neighbor.normalX;
-      sumY += sign * neighbor.normalY;
-      grid[neighbor.cellIndex] = null;
-      region.push(neighbor);
-    }
-  }
-  return region;
-}
+/** A step of this contrast has half weight. */
+const NOISE_CONTRAST = 4;
 
-function createSegment(points: Point[]): LineSegment {
+/** Fits a segment to an ordered chain of edge points, and measures the colours beside it. */
+export function createLineSegment(points: Point[], frame: RgbaFrame): LineSegment {
   const line = fitLine(points);
-  const positions = points.map((point) => getPositionOnLine(line, point));
-  const startPosition = Math.min(...positions);
-  const endPosition = Math.max(...positions);
+  const start = getPointOnLine(line, getPositionOnLine(line, points[0]));
+  const end = getPointOnLine(line, getPositionOnLine(line, points[points.length - 1]));
+
+  const stride = Math.ceil(points.length / MAX_COLOR_SAMPLE_COUNT);
+  const samplePoints = points.filter((_, index) => index % stride === 0);
+  const sampleColor = (distance: number) =>
+    getMeanColor(frame, samplePoints, {
+      x: -line.directionY * distance,
+      y: line.directionX * distance,
+    });
+  const innerColor = sampleColor(COLOR_SAMPLE_DISTANCE_PX);
+  const centerColor = sampleColor(0);
+  const outerColor = sampleColor(-COLOR_SAMPLE_DISTANCE_PX);
+
+  // The variation equals the contrast at a step, and exceeds it at a thin line.
+  const contrast = getColorDistance(innerColor, outerColor);
+  const variation =
+    getColorDistance(innerColor, centerColor) + getColorDistance(centerColor, outerColor);
+  const weight =
+    (contrast + THIN_LINE_WEIGHT * (variation - contrast)) / (variation + NOISE_CONTRAST);
   return {
     line,
-    start: getPointOnLine(line, startPosition),
-    end: getPointOnLine(line, endPosition),
-    length: endPosition - startPosition,
     points,
+    start,
+    end,
+    length: getDistance(start, end),
+    innerColor,
+    outerColor,
+    contrast,
+    weight,
   };
-}
-
-/** Groups neighbouring edge points of one direction into straight segments. */
-export function findLineSegments({ width, height, points }: EdgeMap): LineSegment[] {
-  const grid = new Array<EdgePoint | null>(width * height).fill(null);
-  for (const point of points) grid[point.cellIndex] = point;
-  const neighborOffsets = [-1, 1, -width, width, -width - 1, -width + 1, width - 1, width + 1];
-
-  const segments: LineSegment[] = [];
-  for (const point of points) {
-    if (!grid[point.cellIndex]) continue;
-    const region = extractRegion(point, grid, neighborOffsets);
-    if (region.length >= MIN_POINT_COUNT) segments.push(createSegment(region));
-  }
-  return segments;
 }

@@ -1,9 +1,10 @@
 import { getDistance } from '@/lib/geometry/point';
 import { mapQuad } from '@/lib/geometry/quad';
 import type { Quad, Size } from '@/models/geometry';
-import { getSheetShape, type SheetShape } from '../sheet-shape';
+import { getSheetShape, type SheetShape, type TiltedSheetShape } from '../sheet-shape';
 import { type Equation, solveLeastSquares } from './least-squares';
-import type { EdgeSample } from './scanline';
+import type { Outline } from './measure-outline';
+import type { EdgeSample } from './scan-side';
 
 /* The unknowns are the corners' displacements, in the order x0, y0, x1, y1, x2, y2, x3, y3. */
 const UNKNOWN_COUNT = 8;
@@ -11,8 +12,14 @@ const UNIT_DISPLACEMENTS = Array.from({ length: UNKNOWN_COUNT }, (_, row) =>
   Array.from({ length: UNKNOWN_COUNT }, (_, column) => (row === column ? 1 : 0)),
 );
 
+/** A 1% change of shape costs as much as one sample that is a pixel off. */
 const SHAPE_WEIGHT = 10000;
-const DAMPING_WEIGHT = 0.01;
+
+/** Three sides cannot always tell a tilt from a movement, so a tilt change has a small cost. */
+const TILT_WEIGHT = 500;
+
+/** Keeps a corner where it is in any direction that nothing else determines. */
+const DAMPING_WEIGHT = 0.0005;
 
 const DAMPING_EQUATIONS = UNIT_DISPLACEMENTS.map((coefficients) => ({
   coefficients,
@@ -27,7 +34,27 @@ function displaceCorners(corners: Quad, displacements: number[]): Quad {
   }));
 }
 
-/** Returns two equations, for the mean offset and the slope of the samples' regression line. */
+/** Regresses `offset` on `fraction`. `spread` is the weighted sum of squares of `fraction`. */
+function fitRegressionLine(samples: EdgeSample[]) {
+  let weightSum = 0;
+  let fractionSum = 0;
+  let offsetSum = 0;
+  let squareSum = 0;
+  let productSum = 0;
+  for (const { fraction, offset, weight } of samples) {
+    weightSum += weight;
+    fractionSum += weight * fraction;
+    offsetSum += weight * offset;
+    squareSum += weight * fraction * fraction;
+    productSum += weight * fraction * offset;
+  }
+  const meanFraction = fractionSum / weightSum;
+  const spread = squareSum - meanFraction * fractionSum;
+  const slope = (productSum - meanFraction * offsetSum) / spread;
+  return { weightSum, meanFraction, meanOffset: offsetSum / weightSum, slope, spread };
+}
+
+/** Returns two equations that have the same least-squares effect as one for each sample. */
 function createSideEquations(corners: Quad, sideIndex: number, samples: EdgeSample[]): Equation[] {
   if (samples.length === 0) return [];
   const endIndex = (sideIndex + 1) % 4;
@@ -43,26 +70,14 @@ function createSideEquations(corners: Quad, sideIndex: number, samples: EdgeSamp
     coefficients[2 * endIndex + 1] = endFactor * normal.y;
     return coefficients;
   };
-  let sumF = 0,
-    sumO = 0,
-    sumFF = 0,
-    sumFO = 0;
-  for (const { fraction, offset } of samples) {
-    sumF += fraction;
-    sumO += offset;
-    sumFF += fraction * fraction;
-    sumFO += fraction * offset;
-  }
-  const count = samples.length;
-  const mean = sumF / count;
-  const spread = sumFF - sumF * mean;
+  const { weightSum, meanFraction, meanOffset, slope, spread } = fitRegressionLine(samples);
   return [
-    { coefficients: createCoefficients(1 - mean, mean), value: sumO / count, weight: count },
     {
-      coefficients: createCoefficients(-1, 1),
-      value: (sumFO - mean * sumO) / spread,
-      weight: spread,
+      coefficients: createCoefficients(1 - meanFraction, meanFraction),
+      value: meanOffset,
+      weight: weightSum,
     },
+    { coefficients: createCoefficients(-1, 1), value: slope, weight: spread },
   ];
 }
 
@@ -76,20 +91,22 @@ export function createShapeEquations(
   const displacedShapes = UNIT_DISPLACEMENTS.map((displacements) =>
     getSheetShape(displaceCorners(corners, displacements), frameSize),
   );
-  return (['logAspect', 'skew'] as const).map((key) => ({
+  const createEquation = (key: keyof TiltedSheetShape, change: number, weight: number) => ({
     coefficients: displacedShapes.map((displacedShape) => displacedShape[key] - currentShape[key]),
-    value: shape[key] - currentShape[key],
-    weight: SHAPE_WEIGHT,
-  }));
+    value: change,
+    weight,
+  });
+  return [
+    createEquation('logAspect', shape.logAspect - currentShape.logAspect, SHAPE_WEIGHT),
+    createEquation('skew', shape.skew - currentShape.skew, SHAPE_WEIGHT),
+    createEquation('firstTilt', 0, TILT_WEIGHT),
+    createEquation('secondTilt', 0, TILT_WEIGHT),
+  ];
 }
 
 /** Moves `corners` so that each side passes through its samples. */
-export function fitCorners(
-  corners: Quad,
-  sideSamples: EdgeSample[][],
-  shapeEquations: Equation[] = [],
-): Quad {
-  const sideEquations = sideSamples.flatMap((samples, sideIndex) =>
+export function fitCorners(corners: Quad, outline: Outline, shapeEquations: Equation[] = []): Quad {
+  const sideEquations = outline.flatMap((samples, sideIndex) =>
     createSideEquations(corners, sideIndex, samples),
   );
   const equations = [...sideEquations, ...shapeEquations, ...DAMPING_EQUATIONS];

@@ -1,28 +1,45 @@
 import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
-import { type EdgeSample, SCANLINES_PER_SIDE, scanSide } from './scanline';
+import { type EdgeSample, scanSide } from './scan-side';
+import type { EdgeMatcher } from './scanline';
 import { findConsensus } from './side-consensus';
 
+/** The inlier samples of each of the four sides. A side that was not found has none. */
+export type Outline = EdgeSample[][];
+
+export const SCANLINES_PER_SIDE = 20;
+
+/** A detected side is within this distance of the true edge. */
+export const NEARBY_RADIUS_PX = 3;
+
+/** An edge of this strength is as likely to be noise as not. */
+const NOISE_STRENGTH = 10;
+
+export const STRONGEST_EDGE_MATCHER: EdgeMatcher = {
+  minStrength: 6,
+  getWeight: ({ strength }) => strength / (strength + NOISE_STRENGTH),
+};
+
+/** `matchers` has one entry for each scanline of each side. */
 export function measureOutline(
   frame: RgbaFrame,
   corners: Quad,
-  radius: number,
-  getWeight: (sample: EdgeSample, sideIndex: number) => number,
-): EdgeSample[][] {
+  radiusPx: number,
+  matchers: EdgeMatcher[][],
+): Outline {
   return corners.map((start, sideIndex) => {
-    const bestSamples: EdgeSample[] = [];
-    for (const samples of scanSide(frame, start, corners[(sideIndex + 1) % 4], radius)) {
-      let best: EdgeSample | null = null;
-      for (const sample of samples) {
-        sample.weight = getWeight(sample, sideIndex);
-        if (sample.weight > (best?.weight ?? 0)) best = sample;
-      }
-      if (best) bestSamples.push(best);
-    }
-    return findConsensus(bestSamples);
+    const end = corners[(sideIndex + 1) % 4];
+    return findConsensus(scanSide(frame, { start, end, radiusPx, matchers: matchers[sideIndex] }));
   });
 }
 
-export function getSupport(outline: EdgeSample[][]): number {
-  return outline.reduce((sum, samples) => sum + samples.length, 0) / (4 * SCANLINES_PER_SIDE);
+/** Measures a newly detected sheet, whose appearance is not yet known. */
+export function measureNearbyOutline(frame: RgbaFrame, corners: Quad): Outline {
+  const sideMatchers = new Array<EdgeMatcher>(SCANLINES_PER_SIDE).fill(STRONGEST_EDGE_MATCHER);
+  return measureOutline(
+    frame,
+    corners,
+    NEARBY_RADIUS_PX,
+    corners.map(() => sideMatchers),
+  );
 }

@@ -1,93 +1,62 @@
-import type { Point } from '@/models/geometry';
-import type { RgbaFrame } from '@/models/tracking';
-import { createLogColorPlanes, type LogColor, readLogColor, writeLogColors } from '../log-color';
+import type { EdgeColors } from '../color-difference';
+import { type LogColorPlanes, readLogColor } from '../log-color';
 import { getPeakOffset } from '../peak-offset';
 
-/** A colour edge that one scanline found near a side. */
-export type EdgeSample = {
-  scanlineIndex: number;
-  /** Position along the side, from 0 at its start to 1 at its end. */
-  fraction: number;
-  /** Distance from the side in pixels, positive outwards. */
-  offset: number;
-  innerColor: LogColor;
-  outerColor: LogColor;
-  strength: number;
-  weight: number;
+/** `strength` is the magnitude of the colour gradient, in `LogColor` units. */
+export type EdgeAppearance = EdgeColors & { strength: number };
+
+/** Describes the edge that one scanline searches for. */
+export type EdgeMatcher = {
+  minStrength: number;
+  /** Rates an edge from 0 to 1. */
+  getWeight(edge: EdgeAppearance): number;
 };
 
-export const SCANLINES_PER_SIDE = 20;
-const COLOR_DISTANCE_PX = 2;
-const MIN_GRADIENT = 6;
+/** `position` is a fractional sample index. */
+type ScanlineEdge = { position: number; weight: number; appearance: EdgeAppearance };
 
-export function scanSide(
-  frame: RgbaFrame,
-  start: Point,
-  end: Point,
-  radius: number,
-): EdgeSample[][] {
-  const isRowScan = Math.abs(end.y - start.y) > Math.abs(end.x - start.x);
-  const rowStride = frame.width * 4;
-  const xAxis = { start: start.x, delta: end.x - start.x, size: frame.width, stride: 4 };
-  const yAxis = { start: start.y, delta: end.y - start.y, size: frame.height, stride: rowStride };
-  const along = isRowScan ? yAxis : xAxis;
-  const across = isRowScan ? xAxis : yAxis;
-  const outwardSign = (isRowScan ? along.delta > 0 : along.delta < 0) ? 1 : -1;
-  const length = Math.hypot(along.delta, across.delta);
-  const offsetPerStep = Math.abs(along.delta) / length;
-  const fractionPerStep = (outwardSign * across.delta) / (length * length);
-  const reach = radius + COLOR_DISTANCE_PX;
-  const planes = createLogColorPlanes(2 * reach + 1);
+/** An edge's colours are read this many samples to each side of it. */
+export const COLOR_SAMPLE_DISTANCE = 2;
+
+/** An edge at this distance from its expected position needs twice the weight to be chosen. */
+const PROXIMITY_SCALE_PX = 16;
+
+/** Returns the best-matching gradient peak in samples that run from inside the sheet to outside. */
+export function findBestEdge(
+  planes: LogColorPlanes,
+  sampleCount: number,
+  expectedPosition: number,
+  matcher: EdgeMatcher,
+): ScanlineEdge | null {
   const { luma, blueYellow, redGreen } = planes;
-  const scanlines: EdgeSample[][] = [];
-  for (let scanlineIndex = 0; scanlineIndex < SCANLINES_PER_SIDE; scanlineIndex++) {
-    const alongPosition = Math.round(
-      along.start + (along.delta * (scanlineIndex + 1)) / (SCANLINES_PER_SIDE + 1),
-    );
-    const fraction = (alongPosition - along.start) / along.delta;
-    const center = across.start + across.delta * fraction;
-    if (alongPosition < 1 || alongPosition >= along.size || center < 2 || center > across.size - 2)
-      continue;
-    const low = Math.max(0, Math.floor(center) - reach);
-    const high = Math.min(across.size - 1, Math.floor(center) + reach);
-    const first = outwardSign > 0 ? low : high;
-    const sampleCount = high - low + 1;
-    writeLogColors(
-      frame.data,
-      {
-        startOffset: alongPosition * along.stride + first * across.stride,
-        stride: outwardSign * across.stride,
-        pairOffset: -along.stride,
-        sampleCount,
-      },
-      planes,
-      0,
-    );
-    const samples: EdgeSample[] = [];
-    let before = 0;
-    let peak = 0;
-    for (let index = 0; index < sampleCount - 2; index++) {
-      const l = luma[index + 2] - luma[index];
-      const b = blueYellow[index + 2] - blueYellow[index];
-      const r = redGreen[index + 2] - redGreen[index];
-      const after = l * l + ((b * b + r * r) >> 1);
-      if (peak > before && peak >= after && index >= 2 && peak >= MIN_GRADIENT * MIN_GRADIENT) {
-        const steps =
-          (first + 0.5 - center) * outwardSign + index + getPeakOffset(before, peak, after);
-        samples.push({
-          scanlineIndex,
-          fraction: fraction + steps * fractionPerStep,
-          offset: steps * offsetPerStep,
-          innerColor: readLogColor(planes, index - COLOR_DISTANCE_PX),
-          outerColor: readLogColor(planes, index + COLOR_DISTANCE_PX),
-          strength: Math.sqrt(peak),
-          weight: 0,
-        });
-      }
-      before = peak;
-      peak = after;
+  const minPeak = matcher.minStrength * matcher.minStrength;
+  let bestEdge: ScanlineEdge | null = null;
+  let bestScore = 0;
+  // The squared gradients at index - 1, index and index + 1.
+  let before = 0;
+  let peak = 0;
+  let after = 0;
+  for (let index = 0; index < sampleCount - COLOR_SAMPLE_DISTANCE; index++) {
+    const lumaStep = luma[index + 2] - luma[index];
+    const blueStep = blueYellow[index + 2] - blueYellow[index];
+    const redStep = redGreen[index + 2] - redGreen[index];
+    before = peak;
+    peak = after;
+    // Chroma has half weight, because cameras record it with more noise and less resolution.
+    after = lumaStep * lumaStep + ((blueStep * blueStep + redStep * redStep) >> 1);
+    if (peak < minPeak || peak <= before || peak < after || index < COLOR_SAMPLE_DISTANCE) continue;
+
+    const appearance = {
+      innerColor: readLogColor(planes, index - COLOR_SAMPLE_DISTANCE),
+      outerColor: readLogColor(planes, index + COLOR_SAMPLE_DISTANCE),
+      strength: Math.sqrt(peak),
+    };
+    const weight = matcher.getWeight(appearance);
+    const score = weight / (PROXIMITY_SCALE_PX + Math.abs(index - expectedPosition));
+    if (score > bestScore) {
+      bestScore = score;
+      bestEdge = { position: index + getPeakOffset(before, peak, after), weight, appearance };
     }
-    scanlines.push(samples);
   }
-  return scanlines;
+  return bestEdge;
 }

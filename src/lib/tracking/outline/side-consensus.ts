@@ -1,30 +1,49 @@
-import type { EdgeSample } from './scanline';
+import { getSum } from '../statistics';
+import type { EdgeSample } from './scan-side';
 
-const INLIER_DISTANCE_PX = 1;
-const MIN_INLIER_COUNT = 4;
+/** A sample's expected `offset`, as a linear function of its `fraction`. */
+type OffsetLine = { intercept: number; slope: number };
 
-export function findConsensus(samples: EdgeSample[]): EdgeSample[] {
-  let best = { score: 0, intercept: 0, slope: 0 };
-  const count = samples.length;
-  if (count < MIN_INLIER_COUNT) return [];
-  for (const gap of [count >> 1, count >> 2]) {
-    for (let index = 0; index + gap < count; index += 2) {
-      const first = samples[index];
-      const second = samples[index + gap];
-      const slope = (second.offset - first.offset) / (second.fraction - first.fraction);
-      const intercept = first.offset - slope * first.fraction;
-      let score = 0;
-      for (let k = 0; k < count; k++) {
-        const sample = samples[k];
-        const error = (sample.offset - intercept - slope * sample.fraction) / INLIER_DISTANCE_PX;
-        if (error < 1 && error > -1) score += sample.weight * (1 - error * error);
-      }
-      if (score > best.score) best = { score, intercept, slope };
-    }
+const INLIER_DISTANCE_PX = 1.2;
+
+/** Noise and strokes can put this much weight on one line by chance. */
+const MIN_INLIER_WEIGHT = 2.5;
+
+/** Bounds the number of lines tried, as only the best samples are paired. */
+const MAX_ANCHOR_COUNT = 12;
+
+function getLineScore(samples: EdgeSample[], { intercept, slope }: OffsetLine): number {
+  let score = 0;
+  for (let index = 0; index < samples.length; index++) {
+    const { offset, fraction, weight } = samples[index];
+    const error = (offset - intercept - slope * fraction) / INLIER_DISTANCE_PX;
+    if (error > -1 && error < 1) score += weight * (1 - error * error);
   }
+  return score;
+}
+
+/** Returns lines through pairs of samples, at two spacings, so that some avoid any hidden part. */
+function createHypotheses(samples: EdgeSample[]): OffsetLine[] {
+  const anchors = [...samples]
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, MAX_ANCHOR_COUNT)
+    .sort((first, second) => first.fraction - second.fraction);
+  return anchors.map((first, index) => {
+    const spacing = Math.ceil(anchors.length / (index % 2 === 0 ? 2.5 : 6));
+    const second = anchors[(index + spacing) % anchors.length];
+    const slope = (second.offset - first.offset) / (second.fraction - first.fraction);
+    return { intercept: first.offset - slope * first.fraction, slope };
+  });
+}
+
+/** Returns the samples on the best-supported straight line, or none if that line is too weak. */
+export function findConsensus(samples: EdgeSample[]): EdgeSample[] {
+  if (samples.length < MIN_INLIER_WEIGHT) return [];
+  const lines = createHypotheses(samples);
+  const scores = lines.map((line) => getLineScore(samples, line));
+  const { intercept, slope } = lines[scores.indexOf(Math.max(...scores))];
   const inliers = samples.filter(
-    (sample) =>
-      Math.abs(sample.offset - best.intercept - best.slope * sample.fraction) < INLIER_DISTANCE_PX,
+    ({ offset, fraction }) => Math.abs(offset - intercept - slope * fraction) < INLIER_DISTANCE_PX,
   );
-  return inliers.length >= MIN_INLIER_COUNT ? inliers : [];
+  return getSum(inliers, (sample) => sample.weight) >= MIN_INLIER_WEIGHT ? inliers : [];
 }
