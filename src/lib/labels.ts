@@ -7,7 +7,7 @@ const LABEL_SEPARATOR = /[\n،，、]|(?<!\d),|,(?!\d)/;
 const HASHTAG_PREFIX = /(^|[\s,،，、])[#＃]+(?!\uFE0F|\u20E3)/g;
 
 /** Tags or materials with equal keys are the same one. */
-export function getLabelKey(label: string): string {
+function getLabelKey(label: string): string {
   return normalizeText(label).toLowerCase();
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useEntryLabels } from '@/hooks/use-entry-labels';
 import { Card } from '../card';
@@ -10,7 +10,7 @@ import { Typography } from '../typography';
 /** At the default text size. Cards that cannot have this width side by side are stacked. */
 const MIN_CARD_WIDTH = 128;
 /** At this ratio the longest built-in feeling fits on one line of a half-width card. */
-const FONT_SIZE_PER_SCREEN_WIDTH = 0.048;
+const FONT_SIZE_PER_WINDOW_WIDTH = 0.048;
 
 type FeelingCardProps = {
   title: string;
@@ -24,6 +24,7 @@ type FeelingCardProps = {
 export function FeelingCard({ title, feelingIds, intensity, onPress }: FeelingCardProps) {
   const { t } = useTranslation();
   const { getFeelingLabel } = useEntryLabels();
+  const { width, fontScale } = useWindowDimensions();
   const isEmpty = feelingIds.length === 0 && intensity === undefined;
   const actionLabel = onPress && t(isEmpty ? 'reflectionFields.choose' : 'reflectionFields.change');
   const intensityLabel = intensity && t('entry.intensity', { value: intensity });
@@ -48,7 +49,7 @@ export function FeelingCard({ title, feelingIds, intensity, onPress }: FeelingCa
       </View>
       <View style={styles.feelings}>
         {feelingIds.map((feelingId) => (
-          <Typography key={feelingId} variant="subheading" style={styles.feeling}>
+          <Typography key={feelingId} variant="subheading" style={styles.feeling(width)}>
             {getFeelingLabel(feelingId)}
           </Typography>
         ))}
@@ -63,18 +64,26 @@ export function FeelingCard({ title, feelingIds, intensity, onPress }: FeelingCa
   );
 
   return onPress ? (
-    <SpringPressable aria-label={accessibilityLabel} onPress={onPress} containerStyle={styles.cell}>
+    <SpringPressable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      containerStyle={styles.cell(fontScale)}
+    >
       {card}
     </SpringPressable>
   ) : (
-    <View accessible role="group" aria-label={accessibilityLabel} style={styles.cell}>
+    <View accessible role="group" aria-label={accessibilityLabel} style={styles.cell(fontScale)}>
       {card}
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CARD_WIDTH * runtime.fontScale },
+const styles = StyleSheet.create((theme) => ({
+  cell: (fontScale: number) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_CARD_WIDTH * fontScale,
+  }),
   card: { flexGrow: 1, paddingHorizontal: theme.spacing[3] },
   editableCard: { borderColor: theme.colors.accent },
   header: {
@@ -84,10 +93,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     minHeight: theme.text.caption.lineHeight,
   },
   feelings: { flexGrow: 1 },
-  feeling: {
-    fontSize: Math.min(
-      theme.text.subheading.fontSize,
-      runtime.screen.width * FONT_SIZE_PER_SCREEN_WIDTH,
-    ),
-  },
+  feeling: (windowWidth: number) => ({
+    fontSize: Math.min(theme.text.subheading.fontSize, windowWidth * FONT_SIZE_PER_WINDOW_WIDTH),
+  }),
 }));
