@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Profiler } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Profiler, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { App } from '@/app';
 import { TILTED_SHEET_CORNERS } from '../../../dev/camera/scripted-tracker';
@@ -17,6 +18,7 @@ import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services/test-services';
 
 jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
 
 const getEventTypes = ({ events }) => events.map(({ type }) => type);
 
@@ -68,6 +70,16 @@ describe('controls', () => {
     });
   });
 
+  it('shows a hidden guide when the position buttons open', async () => {
+    await openCanvas();
+    await pressControl('Hide', 'switch');
+
+    await pressControl('More');
+    await pressControl('Move, resize or turn');
+
+    expect(screen.getByRole('img', { name: 'Guide' })).toBeVisible();
+  });
+
   it('resets the position of a guide that was dragged out of view', async () => {
     const { readRecords } = await openCanvas();
     await performGesture([{ from: { x: 0, y: 0 }, to: { x: 300, y: 400 } }]);
@@ -78,6 +90,27 @@ describe('controls', () => {
 
     expect(readRecords().guideParams.transform).toMatchObject({ tx: 0, ty: 0 });
   });
+});
+
+let hasWakeLock = false;
+
+function useKeepAwakeMock() {
+  useEffect(() => {
+    hasWakeLock = true;
+    return () => {
+      hasWakeLock = false;
+    };
+  }, []);
+}
+
+it('keeps the screen awake only while the Canvas is in front', async () => {
+  useKeepAwake.mockImplementation(useKeepAwakeMock);
+
+  await openCanvas();
+  expect(hasWakeLock).toBe(true);
+
+  await pressControl('Done');
+  expect(hasWakeLock).toBe(false);
 });
 
 describe('draft', () => {

@@ -44,8 +44,8 @@ export function StaticOfferBanner() {
 const styles = StyleSheet.create((theme) => ({
   container: {
     position: 'absolute',
-    left: theme.spacing[3],
-    right: theme.spacing[3],
+    left: theme.spacing[2],
+    right: theme.spacing[2],
     bottom: 0,
     maxHeight: '100%',
   },

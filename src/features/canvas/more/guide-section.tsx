@@ -11,6 +11,13 @@ export function GuideSection({ onAdjustPosition, onClose }: GuideSectionProps) {
   const { t } = useTranslation();
   const { resetPosition } = useGuidePosition();
   const isLocked = useSessionStore((state) => state.guideState.locked);
+  const isHidden = useSessionStore((state) => state.guideState.hidden);
+  const toggleHidden = useSessionStore((state) => state.toggleHidden);
+
+  function handleAdjustPress(): void {
+    if (isHidden) toggleHidden();
+    onAdjustPosition();
+  }
 
   function handleResetPress(): void {
     resetPosition();
@@ -25,7 +32,7 @@ export function GuideSection({ onAdjustPosition, onClose }: GuideSectionProps) {
           label={t('canvas.more.adjustPosition')}
           description={t('canvas.more.gestureHint')}
           isDisabled={isLocked}
-          onPress={onAdjustPosition}
+          onPress={handleAdjustPress}
         />
         <ListRow
           icon="locate-outline"

@@ -52,7 +52,7 @@ const styles = StyleSheet.create((theme) => ({
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',
     gap: theme.spacing[2],
-    padding: theme.spacing[6],
+    padding: theme.spacing[2],
     pointerEvents: 'none',
   },
 }));

@@ -46,6 +46,17 @@ it('ignores a mirror while the guide is locked', () => {
   expect(readRecords().events.map(({ type }) => type)).toEqual(['create', 'lock']);
 });
 
+it('logs one marker for a double tap', () => {
+  const { session, advanceClock, readRecords } = createSessionFixture();
+  session.enterForeground();
+
+  session.addMarker();
+  advanceClock(150);
+  session.addMarker();
+
+  expect(readRecords().events.map(({ type }) => type)).toEqual(['create', 'marker']);
+});
+
 it('saves no duration when the timer is off', () => {
   const { session, advanceClock, readRecords } = createSessionFixture();
   session.enterForeground();
