@@ -1,28 +1,39 @@
 import { screen } from '@testing-library/react-native';
-import { openCanvas } from '../canvas-steps';
-import { advanceTime, pressControl } from '../render-app';
+import { completeCheckIn, completeGuideSetup, readStoredLayers } from '../entry-steps';
+import { advanceTime, pressControl, renderApp } from '../render-app';
 
-// Opening the Canvas advances the clock by 1 s, and each press by 0.5 s.
+/** The time by which `pressControl` advances the clock after its press. */
+const PRESS_DURATION_MS = 500;
+
+async function startTimedDrawing() {
+  const services = await renderApp();
+  await completeCheckIn();
+  await completeGuideSetup({ isTimerEnabled: true });
+  return services;
+}
+
+/** Presses a button `delaySec` after the previous press. */
+async function pressAfterDelay(name, delaySec) {
+  await advanceTime(delaySec * 1000 - PRESS_DURATION_MS);
+  await pressControl(name);
+}
 
 it('saves 40 seconds for a 60-second drawing with a 20-second pause', async () => {
-  const { readRecords } = await openCanvas({ isTimerEnabled: true });
+  const services = await startTimedDrawing();
 
-  await advanceTime(29_000);
-  await pressControl('Pause');
-  await advanceTime(19_500);
-  await pressControl('Resume drawing');
-  await advanceTime(9500);
-  await pressControl('Done');
+  await pressAfterDelay('Pause', 30);
+  await pressAfterDelay('Resume drawing', 20);
+  await pressAfterDelay('Done', 10);
+  await pressAfterDelay('Save', 15);
 
-  expect(readRecords().layer.durationSec).toBe(40);
+  expect(readStoredLayers(services)).toMatchObject([{ status: 'complete', durationSec: 40 }]);
 });
 
 it('shows the time only while paused', async () => {
-  await openCanvas({ isTimerEnabled: true });
-
-  await advanceTime(29_000);
+  await startTimedDrawing();
   expect(screen.queryByText(/\d:\d\d/)).not.toBeOnTheScreen();
 
-  await pressControl('Pause');
+  await pressAfterDelay('Pause', 30);
+
   expect(screen.getByText('Paused at 0:30')).toBeOnTheScreen();
 });
