@@ -1,4 +1,6 @@
 const MOVE_STEP_COUNT = 8;
+/** A finger that lifts while moving starts a fling, and Chromium drops the tap that ends a fling. */
+const LIFT_DELAY_MS = 150;
 
 /**
  * Returns a touchscreen with several fingers, which Playwright's own lacks. Positions are page
@@ -31,6 +33,7 @@ export async function createTouchscreen(page) {
   }
 
   async function liftFinger(id) {
+    await page.waitForTimeout(LIFT_DELAY_MS);
     const liftedFingers = fingers.filter((finger) => finger.id === id);
     fingers = fingers.filter((finger) => finger.id !== id);
     await dispatchTouches('touchEnd', liftedFingers);
