@@ -9,7 +9,6 @@ import type { MotifStyle } from './motifs/motif';
 export type GuideStyle = MotifStyle & {
   density: number;
   elementCount: number;
-
   /** Width of the dominant element's bold strokes. */
   strokeWidth: number;
   /** Least distance between the ink of two elements. */
@@ -18,6 +17,8 @@ export type GuideStyle = MotifStyle & {
   areaScale: number;
   /** Multiplies the preferred length of every element. */
   lengthScale: number;
+  /** A supporting element that is not round is at least this long. */
+  minLaneLength: number;
 };
 
 type IntentionScales = Record<'width' | 'length' | 'spacing' | 'irregularity', number>;
@@ -42,8 +43,7 @@ export function getGuideStyle(
 ): GuideStyle {
   const scales = INTENTION_SCALES[intention];
   const level = (intensity - MIN_INTENSITY) / (MAX_INTENSITY - MIN_INTENSITY);
-
-  const wavelength = interpolateNumber(600, 260, character.rhythm);
+  const wavelength = interpolateNumber(620, 210, character.rhythm);
   const strokeWidth = (interpolateNumber(8, 11.5, character.weight) + level) * scales.width;
   // Regions lie under other elements. Without them, every element needs room of its own.
   const hasRegions = Boolean(character.elementMix.region);
@@ -61,7 +61,9 @@ export function getGuideStyle(
       interpolateNumber(1.2, hasRegions ? 0.9 : 0.7, level),
     areaScale:
       interpolateNumber(0.55, 1.25, Math.sqrt(character.size)) *
-      interpolateNumber(1.2, hasRegions ? 0.98 : 0.66, level),
+      interpolateNumber(1.2, hasRegions ? 0.98 : 0.6, level),
     lengthScale: scales.length,
+    prefersLongStrokes: intention === 'slowDown',
+    minLaneLength: hasRegions ? 330 * Math.sqrt(scales.length) : 250,
   };
 }

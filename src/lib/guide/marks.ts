@@ -15,10 +15,16 @@ export type Mark =
 
 export type Circle = Point & { radius: number };
 
+export const MIN_DOT_RADIUS = 6.5;
 const INK_SAMPLE_SPACING = 36;
 
 export function createStroke(points: Point[], isBold: boolean): Mark {
   return { kind: 'stroke', points, isBold };
+}
+
+/** Returns one stroke per curve, of which one is bold. */
+export function createStrokes(curves: Point[][], boldIndex = 0): Mark[] {
+  return curves.map((points, index) => createStroke(points, index === boldIndex));
 }
 
 export function createRegion(points: Point[]): Mark {
@@ -35,7 +41,7 @@ export function getMarkBounds(marks: Mark[]): Bounds {
   return { x, y, halfWidth: halfWidth + dotRadius, halfHeight: halfHeight + dotRadius };
 }
 
-/** Scales the points of `marks` about `source`, then moves `source` to `target`. */
+/** Scales `marks` about `source`, then moves `source` to `target`. No dot shrinks to a speck. */
 export function transformMarks(marks: Mark[], source: Point, target: Point, scale: number): Mark[] {
   return marks.map((mark) => {
     const points = mark.points.map(({ x, y }) => ({
@@ -43,7 +49,11 @@ export function transformMarks(marks: Mark[], source: Point, target: Point, scal
       y: target.y + (y - source.y) * scale,
     }));
     return mark.kind === 'dots'
-      ? { ...mark, points, radii: mark.radii.map((radius) => radius * scale) }
+      ? {
+          ...mark,
+          points,
+          radii: mark.radii.map((radius) => Math.max(MIN_DOT_RADIUS, radius * scale)),
+        }
       : { ...mark, points };
   });
 }

@@ -1,9 +1,10 @@
 import type { Random } from '@/lib/random';
 import { ELEMENT_TYPES, type ElementType } from '@/models/guide';
 import type { Character } from './character';
+import type { GuideStyle } from './guide-style';
 import { findBestItem } from './math';
 import { isStrokeType, type Motif } from './motifs/motif';
-import { MOTIFS, NARROW_MOTIFS } from './motifs/motif-catalog';
+import { MOTIFS, type MotifName, NARROW_MOTIFS } from './motifs/motif-catalog';
 
 export type MotifSelection = {
   dominant: Motif;
@@ -23,8 +24,19 @@ const PLACEMENT_ORDER: Record<ElementType, number> = {
   region: 2,
 };
 
-function getSupportMotifs(character: Character, type: ElementType): Motif[] {
-  return character.supportMotifs.map((name) => MOTIFS[name]).filter((motif) => motif.type === type);
+const LONG_STROKE_SUBSTITUTES: Partial<Record<MotifName, MotifName>> = {
+  hatching: 'dashes',
+  patches: 'lattice',
+  ripples: 'swell',
+  rings: 'coil',
+};
+
+const FIRST_REGION_PRIORITY = 1.6;
+
+function getMotifs(names: MotifName[], { prefersLongStrokes }: GuideStyle): Motif[] {
+  return names.map(
+    (name) => MOTIFS[prefersLongStrokes ? (LONG_STROKE_SUBSTITUTES[name] ?? name) : name],
+  );
 }
 
 function findNarrowestMotif(motifs: Motif[]): Motif {
@@ -32,13 +44,18 @@ function findNarrowestMotif(motifs: Motif[]): Motif {
 }
 
 function isRoundFigure(motif: Motif): boolean {
-  return motif.isRound === true && isStrokeType(motif.type);
+  return motif === MOTIFS.flourish || (motif.isRound === true && isStrokeType(motif.type));
+}
+
+/** Two round figures read as eyes, and hatching around one reads as a sun. */
+function isFigurativePair(first: Motif, second: Motif): boolean {
+  return isRoundFigure(first) && (isRoundFigure(second) || second === MOTIFS.hatching);
 }
 
 /** Favours the first region, which gives depth, and counts against a sheet crowded with strokes. */
 function getTypePriority(type: ElementType, selectedTypes: ElementType[]): number {
   const sameTypeCount = selectedTypes.filter((selectedType) => selectedType === type).length;
-  if (type === 'region' && sameTypeCount === 0) return 1.6;
+  if (type === 'region' && sameTypeCount === 0) return FIRST_REGION_PRIORITY;
   const strokeCount = selectedTypes.filter(isStrokeType).length;
   const crowding = isStrokeType(type) ? Math.max(1, strokeCount - 0.6) : 1;
   const repetition = 1 + (type === 'dots' ? 2.5 : 1) * sameTypeCount ** 2;
@@ -48,34 +65,38 @@ function getTypePriority(type: ElementType, selectedTypes: ElementType[]): numbe
 function selectSupportMotif(
   type: ElementType,
   selectedMotifs: Motif[],
-  character: Character,
+  supportMotifs: Motif[],
   random: Random,
 ): Motif {
-  const candidates = getSupportMotifs(character, type);
+  const typeMotifs = supportMotifs.filter((motif) => motif.type === type);
+  const candidates = typeMotifs.filter((motif) => motif !== selectedMotifs[0]);
+  if (candidates.length === 0) return NARROW_MOTIFS[type];
   const isRepeatedType = selectedMotifs.slice(1).some((motif) => motif.type === type);
   // A second element of one type is an accent, so it takes the plainest motif.
   const motif = isRepeatedType ? findNarrowestMotif(candidates) : random.pickItem(candidates);
-  // Two round figures read as a pair of eyes.
-  return isRoundFigure(motif) && selectedMotifs.some(isRoundFigure) ? NARROW_MOTIFS[type] : motif;
+  return selectedMotifs.some((other) => isFigurativePair(other, motif))
+    ? NARROW_MOTIFS[type]
+    : motif;
 }
 
-function getFallbackMotifs(character: Character): Motif[] {
-  const types = ELEMENT_TYPES.filter((type) => character.elementMix[type]);
-  const inkMotifs = types.filter((type) => type !== 'region').map((type) => NARROW_MOTIFS[type]);
-  return [inkMotifs, getSupportMotifs(character, 'region')]
-    .filter((motifs) => motifs.length > 0)
-    .map(findNarrowestMotif);
+function getFallbackMotifs(supportMotifs: Motif[]): Motif[] {
+  const regionMotifs = supportMotifs.filter(({ type }) => type === 'region');
+  const inkMotifs = supportMotifs
+    .filter(({ type }) => type !== 'region')
+    .map(({ type }) => NARROW_MOTIFS[type]);
+  return [inkMotifs, regionMotifs].filter((motifs) => motifs.length > 0).map(findNarrowestMotif);
 }
 
+/** Each supporting element takes the type that is furthest below its share of the mix. */
 export function selectMotifs(
   character: Character,
-  elementCount: number,
+  style: GuideStyle,
   random: Random,
 ): MotifSelection {
-  const dominant: Motif = MOTIFS[random.pickItem(character.dominantMotifs)];
-
+  const dominant = random.pickItem(getMotifs(character.dominantMotifs, style));
+  const supportMotifs = getMotifs(character.supportMotifs, style);
   const supports: Motif[] = [];
-  while (supports.length < elementCount - 1) {
+  while (supports.length < style.elementCount - 1) {
     const selectedTypes = [dominant, ...supports].map((motif) => motif.type);
     const nextType = findBestItem(
       ELEMENT_TYPES,
@@ -84,8 +105,8 @@ export function selectMotifs(
         getTypePriority(type, selectedTypes) *
         random.getNumber(0.55, 1.45),
     );
-    supports.push(selectSupportMotif(nextType, [dominant, ...supports], character, random));
+    supports.push(selectSupportMotif(nextType, [dominant, ...supports], supportMotifs, random));
   }
   supports.sort((first, second) => PLACEMENT_ORDER[first.type] - PLACEMENT_ORDER[second.type]);
-  return { dominant, supports, fallbacks: getFallbackMotifs(character) };
+  return { dominant, supports, fallbacks: getFallbackMotifs(supportMotifs) };
 }

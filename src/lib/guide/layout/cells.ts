@@ -25,6 +25,7 @@ export function createPanels({
 }: LayoutState): Bounds[] {
   const shortAxis = getShorterAxis(area);
   const longAxis = shortAxis === 'x' ? 'y' : 'x';
+  // The first part takes about `share` of the panel, towards the focus or, for side -1, away from it.
   const splitPanel = (panel: Bounds, axis: Axis, share: number, side = 1) => {
     const extent = (getExtent(panel, axis) - PANEL_GAP) * share * random.getNumber(0.94, 1.06);
     return splitBounds(panel, axis, side * Math.sign(focus[axis]), extent, PANEL_GAP);
@@ -32,6 +33,7 @@ export function createPanels({
 
   if (style.elementCount < MIN_ELEMENT_COUNT_FOR_THREE_PANELS) {
     const [first, second] = splitPanel(area, longAxis, 0.65);
+    // Trimming a stacked panel on one side staggers the groups.
     return [first, splitPanel(second, shortAxis, 0.95, -1)[0]];
   }
   // Two small groups side by side above a wide one would read as a face, so they are stacked.

@@ -9,7 +9,6 @@ import { getDrawingArea } from './sheet';
 
 export type Composition = Flows & {
   area: Bounds;
-
   /** The off-centre point for the dominant element. */
   focus: Point;
 };
@@ -37,7 +36,6 @@ export function createComposition(
   const createFlows = FLOW_FIELDS[random.pickItem(character.compositions)];
   return {
     area,
-
     focus,
     ...createFlows({ focus, angle, curvature: style.curvature }, random),
   };

@@ -11,6 +11,11 @@ export type Flows = { dominantFlow: FlowField; supportFlow: FlowField };
 /** Every dominant flow passes through `focus` at about `angle`. */
 type FlowOptions = { focus: Point; angle: number; curvature: number };
 
+/** Returns a flow at `angle` to the rays from `center`. A quarter turn gives circles. */
+export function createVortexFlow(center: Point, angle: number): FlowField {
+  return (point) => getAngle(center, point) + angle;
+}
+
 /** Parallel lanes that share one long S-curve. */
 function createCurrent({ focus, angle, curvature }: FlowOptions, random: Random): Flows {
   const swing = interpolateNumber(0.05, 0.75, curvature);
@@ -28,7 +33,7 @@ function createOrbit({ focus, angle, curvature }: FlowOptions, random: Random): 
   const quarterTurn = (random.getSign() * Math.PI) / 2;
   const radius = interpolateNumber(1200, 520, curvature) * random.getNumber(0.9, 1.2);
   const center = movePoint(focus, angle + quarterTurn, radius);
-  const flow: FlowField = (point) => getAngle(center, point) + quarterTurn;
+  const flow = createVortexFlow(center, quarterTurn);
   return { dominantFlow: flow, supportFlow: flow };
 }
 

@@ -14,12 +14,13 @@ import { traceSpine } from './spine';
 export type Lane = { spine: Point[]; length: number; width: number };
 
 const START_CANDIDATE_COUNT = 40;
-const MAX_LANE_COUNT = 4;
+const MAX_LANE_COUNT = 6;
 
-// Lengths are in layout units.
-const MIN_LANE_LENGTH = 330;
-/** Ink deflects the flow up to this far beyond the lane's own clearance. */
+/** Ink deflects the flow up to this many layout units beyond the lane's own clearance. */
 const DEFLECTION_RANGE = 160;
+/** The tightest bend of a narrow lane at curvatures 0 and 1, in layout units. */
+const STRAIGHT_BEND_RADIUS = 700;
+const CURVED_BEND_RADIUS = 150;
 
 /** Returns the supporting flow, turned near existing ink so that it runs alongside. */
 function createDeflectedFlow({ composition, inkField }: LayoutState, clearance: number): FlowField {
@@ -62,6 +63,25 @@ function selectStartPoints(motif: Motif, state: LayoutState): Point[] {
     .map(({ point }) => point);
 }
 
+/** Follows the deflected flow from `start` for as long as a band of `width` has room. */
+function traceFreeSpine(start: Point, length: number, width: number, state: LayoutState): Point[] {
+  const { composition, style } = state;
+  const bendRadius = interpolateNumber(
+    STRAIGHT_BEND_RADIUS,
+    CURVED_BEND_RADIUS,
+    Math.sqrt(style.curvature),
+  );
+  return traceSpine(start, {
+    flow: createDeflectedFlow(state, style.elementGap + width / 2),
+    length,
+    minRadius: MIN_BEND_RADIUS_PER_WIDTH * width + bendRadius,
+    // A motif seldom fills its frame, so the frame's edges may overhang a little.
+    isFree: (point) =>
+      getInset(composition.area, point) > 0.25 * width &&
+      getInkClearance(point, state) > 0.4 * width,
+  });
+}
+
 function traceLane(motif: Motif, start: Point, targetArea: number, state: LayoutState): Lane {
   const { composition, style, random } = state;
   const [minAspect, maxAspect] = motif.aspectRange;
@@ -78,17 +98,7 @@ function traceLane(motif: Motif, start: Point, targetArea: number, state: Layout
         length: targetLength,
         minRadius: Infinity,
       })
-    : traceSpine(start, {
-        flow: createDeflectedFlow(state, style.elementGap + width / 2),
-        length: targetLength,
-        minRadius:
-          MIN_BEND_RADIUS_PER_WIDTH * width +
-          interpolateNumber(700, 150, Math.sqrt(style.curvature)),
-        // A motif seldom fills its frame, so the frame's edges may overhang a little.
-        isFree: (point) =>
-          getInset(composition.area, point) > 0.25 * width &&
-          getInkClearance(point, state) > 0.4 * width,
-      });
+    : traceFreeSpine(start, targetLength, width, state);
   const length = getSpineLength(spine);
   return { spine, length, width: Math.min(width, length / minAspect) };
 }
@@ -99,8 +109,6 @@ export function findLanes(motif: Motif, targetArea: number, state: LayoutState):
     .map((start) => traceLane(motif, start, targetArea, state))
     .filter(
       (lane) =>
-        motif.isRound ||
-        (lane.length >= MIN_LANE_LENGTH * Math.sqrt(state.style.lengthScale) &&
-          lane.width >= motif.minWidth),
+        motif.isRound || (lane.length >= state.style.minLaneLength && lane.width >= motif.minWidth),
     );
 }

@@ -8,11 +8,13 @@ import { getCenterOfMass, type PlacedElement } from './layout-state';
 // Lengths are in layout units.
 const MIN_STROKE_LENGTH = 32;
 const MIN_TURN_RADIUS = 8;
+/** Rounding to integers would put a kink between closer points. */
+const MIN_POINT_SPACING = 3;
 /** A spline shows a corner where its points turn by more than this. */
 const MAX_TURN_ANGLE = 75 * RADIANS_PER_DEGREE;
 const MIN_DOMINANT_OFFSET = 70;
 /** The furthest that the centre of mass may lie from the centre, as a share of the way to the margin. */
-const MAX_IMBALANCE = 0.26;
+const MAX_IMBALANCE = 0.24;
 
 function isTraceableStroke(points: Point[]): boolean {
   let previousAngle = getAngle(points[0], points[1]);
@@ -22,7 +24,8 @@ function isTraceableStroke(points: Point[]): boolean {
     const angle = getAngle(points[index - 1], points[index]);
     const length = getDistance(points[index - 1], points[index]);
     const turn = Math.abs(getAngleDifference(previousAngle, angle));
-    if (turn > MAX_TURN_ANGLE || (previousLength + length) / 2 < turn * MIN_TURN_RADIUS)
+    const radius = Math.sqrt(previousLength * length) / turn;
+    if (turn > MAX_TURN_ANGLE || radius < MIN_TURN_RADIUS || length < MIN_POINT_SPACING)
       return false;
     previousAngle = angle;
     previousLength = length;

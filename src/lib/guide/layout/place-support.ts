@@ -18,7 +18,7 @@ const FIT_SCALES = [1, 0.92, 0.84];
 const MAX_LANE_LENGTH = 850;
 /** A lane this far from the balance point loses as much score as its full size earns. */
 const BALANCE_DISTANCE = 1600;
-const MIN_INK_GAP = 30;
+const MIN_INK_GAP = 36;
 
 function selectLane(motif: Motif, state: LayoutState): Lane | null {
   const { elements, style } = state;

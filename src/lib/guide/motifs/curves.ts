@@ -1,5 +1,4 @@
 import { clampNumber } from '@/lib/geometry/number';
-
 import type { Point } from '@/models/geometry';
 import { getBounds } from '../bounds';
 import type { Frame } from '../frame';

@@ -2,12 +2,11 @@ import { clampNumber } from '@/lib/geometry/number';
 import { getDistance } from '@/lib/geometry/point';
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
-import { type Circle, createDots, type Mark } from '../marks';
+import { type Circle, createDots, type Mark, MIN_DOT_RADIUS } from '../marks';
 import { createSeries, FULL_TURN, interpolateNumber } from '../math';
 import type { Motif, MotifStyle } from './motif';
 import { createEnvelope, getRepeatCount } from './variation';
 
-const SMALLEST_RADIUS = 6.5;
 const MIN_DOT_GAP = 14;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
@@ -15,7 +14,7 @@ const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 function createDot(frame: Frame, along: number, across: number, size: number): Circle {
   const largestRadius = clampNumber(Math.sqrt(frame.length * frame.width) / 20, 13, 22);
   const { x, y } = frame.getPoint(along, across);
-  return { x, y, radius: interpolateNumber(SMALLEST_RADIUS, largestRadius, size) };
+  return { x, y, radius: interpolateNumber(MIN_DOT_RADIUS, largestRadius, size) };
 }
 
 /** Leaves out each dot that would touch an earlier one. */
@@ -35,11 +34,13 @@ function drawTrail(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   const dotCount = getRepeatCount(frame.length, 44, 7, 20);
   const getSize = createEnvelope(0, random);
   const cycleCount = clampNumber(frame.length / style.wavelength / 1.5, 0.5, 1.3);
+  const accentInterval = random.pickItem([1, 1, 1, 2, 3]);
   const phase = random.getNumber(0, FULL_TURN);
   return createSeparatedDots(
-    createSeries(dotCount, (along) => {
+    createSeries(dotCount, (along, index) => {
       const across = style.curvature * Math.sin(FULL_TURN * cycleCount * along + phase);
-      return createDot(frame, along, across, getSize(along));
+      const size = getSize(along) * (index % accentInterval === 0 ? 1 : 0.2);
+      return createDot(frame, along, across, size);
     }),
   );
 }

@@ -1,8 +1,8 @@
 import { getDistance, interpolatePoint } from '@/lib/geometry/point';
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
-import { createStroke, type Mark } from '../marks';
-import { interpolateNumber } from '../math';
+import { createStroke, createStrokes, type Mark } from '../marks';
+import { createSeries, interpolateNumber, movePoint } from '../math';
 import { fitCurvesToFrame, sampleCurve } from './curves';
 import type { Motif, MotifStyle } from './motif';
 import { createEnvelope, createGradedFractions, createNoise, getRepeatCount } from './variation';
@@ -68,13 +68,14 @@ function drawDashes(frame: Frame, style: MotifStyle, random: Random): Mark[] {
     const end = 1 - Math.abs(shear) + shear * across - random.getNumber(0, 0.12);
     const gapFraction = 0.5 + (-1) ** index * random.getNumber(0.05, 0.24);
     const gapCenter = interpolateNumber(start, end, gapFraction);
-    return [
+    const dashes = [
       [start, gapCenter - halfGap],
       [gapCenter + halfGap, end],
-    ].map(([from, to]) =>
+    ];
+    return (style.prefersLongStrokes ? [[start, end]] : dashes).map(([from, to]) =>
       createStroke(
         sampleCurve(from, to, (to - from) * 5, (along) => frame.getPoint(along, across)),
-        to - from > 0.42,
+        to - from > 0.42 && index % 2 === 0,
       ),
     );
   });
@@ -88,7 +89,7 @@ function drawLattice(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   const slant = random.getSign() * random.getNumber(0.07, 0.13);
   const rows = createGradedFractions(rowCount, style.irregularity, random).map((fraction) =>
     sampleCurve(random.getNumber(0, 0.25), random.getNumber(0.88, 1), 3, (along) =>
-      frame.getPoint(along, (2 * fraction - 1) * interpolateNumber(0.25, 0.62, along)),
+      frame.getPoint(along, (2 * fraction - 1) * interpolateNumber(0.36, 0.64, along)),
     ),
   );
   const columns = createGradedFractions(columnCount, style.irregularity, random).map((fraction) =>
@@ -99,7 +100,7 @@ function drawLattice(frame: Frame, style: MotifStyle, random: Random): Mark[] {
       ),
     ),
   );
-  return [...rows, ...columns].map((points, index) => createStroke(points, index === 1));
+  return createStrokes([...rows, ...columns], 1);
 }
 
 /** A zigzag of separate straight strokes that cross at each turn. */
@@ -121,10 +122,60 @@ function drawZigzag(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   });
 }
 
+/** Curved strokes that part to alternate sides of an undrawn stem. */
+function drawPlume(frame: Frame, style: MotifStyle, random: Random): Mark[] {
+  const strokeCount = getRepeatCount(frame.length, style.strokeSpacing * 1.15, 8, 15);
+  const strokeShare = random.getNumber(0.22, 0.38);
+  const getSize = createEnvelope(0.55, random);
+  const wideSide = random.getSign();
+  const narrowShare = random.getNumber(0.4, 0.8);
+  const flare = random.pickItem([-0.7, 0.7]) * style.curvature;
+  const curves = createGradedFractions(strokeCount, style.irregularity, random).map(
+    (fraction, index) => {
+      const side = index % 2 === 0 ? wideSide : -wideSide;
+      const reach =
+        getSize(fraction) * (1 - 0.65 * fraction ** 3) * (side === wideSide ? 1 : narrowShare);
+      return sampleCurve(0, random.getNumber(0.85, 1), 2, (progress) => ({
+        x: fraction * (1 - strokeShare) + strokeShare * progress,
+        y: side * (0.07 + reach * progress * (1 + flare * (progress - 1))),
+      }));
+    },
+  );
+  return fitCurvesToFrame(curves, frame).map((points, index) =>
+    createStroke(points, index % 4 === 2),
+  );
+}
+
+/** Blocks of parallel strokes, each turned against the one before. */
+function drawPatches(frame: Frame, style: MotifStyle, random: Random): Mark[] {
+  const patchCount = getRepeatCount(frame.length, frame.width * 0.65, 3, 4);
+  const getSize = createEnvelope(0.55, random);
+  const firstSide = random.getSign();
+  const baseAngle = random.getNumber(-0.5, 0.5);
+  const segments = createSeries(patchCount, (fraction, index) => {
+    const size = getSize(fraction);
+    const center = { x: 1.45 * index, y: firstSide * (-1) ** index * random.getNumber(0.2, 0.5) };
+    const angle =
+      baseAngle + index * (Math.PI / 2) + random.getNumber(-0.45, 0.45) * style.irregularity;
+    const strokeCount = getRepeatCount(0.7 * size * frame.width, style.strokeSpacing, 4, 7);
+    return createSeries(strokeCount, (strokeFraction) => {
+      const midpoint = movePoint(center, angle + Math.PI / 2, 1.3 * size * (strokeFraction - 0.5));
+      return [-1, 1].map((end) =>
+        movePoint(midpoint, angle, end * size * random.getNumber(0.8, 1.1)),
+      );
+    });
+  }).flat();
+  return fitCurvesToFrame(segments, frame, 1.3).map((points) =>
+    createStroke(points, random.getBoolean(0.25)),
+  );
+}
+
 export const LINE_MOTIFS = {
   fan: { type: 'line', aspectRange: [1.7, 4], minWidth: 100, draw: drawFan },
   hatching: { type: 'line', aspectRange: [1.8, 4.5], minWidth: 85, draw: drawHatching },
   dashes: { type: 'line', aspectRange: [1.9, 9], minWidth: 36, draw: drawDashes },
   lattice: { type: 'line', aspectRange: [1.5, 2.8], minWidth: 180, draw: drawLattice },
   zigzag: { type: 'line', aspectRange: [1.7, 3], minWidth: 140, draw: drawZigzag },
+  plume: { type: 'line', aspectRange: [1.8, 3.4], minWidth: 150, draw: drawPlume },
+  patches: { type: 'line', aspectRange: [1.6, 2.6], minWidth: 200, draw: drawPatches },
 } satisfies Record<string, Motif>;

@@ -5,11 +5,13 @@ import { LOOP_MOTIFS } from './loop-motifs';
 import type { Motif } from './motif';
 import { OPEN_PATH_MOTIFS } from './open-path-motifs';
 import { REGION_MOTIFS } from './region-motifs';
+import { ROUND_LOOP_MOTIFS } from './round-loop-motifs';
 import { WAVE_MOTIFS } from './wave-motifs';
 
 export const MOTIFS = {
   ...LINE_MOTIFS,
   ...LOOP_MOTIFS,
+  ...ROUND_LOOP_MOTIFS,
   ...WAVE_MOTIFS,
   ...DOTS_MOTIFS,
   ...REGION_MOTIFS,

@@ -14,6 +14,8 @@ export type MotifStyle = {
   minStrokeSpacing: number;
   /** Preferred length of one repeat of a wave, in layout units. */
   wavelength: number;
+  /** Asks for few long strokes in place of many short ones. */
+  prefersLongStrokes: boolean;
 };
 
 /** One way to draw an element type. */

@@ -1,10 +1,9 @@
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
-import { createStroke, type Mark } from '../marks';
+import { createStroke, createStrokes, type Mark } from '../marks';
 import { createSeries, FULL_TURN, interpolateNumber, movePoint, ORIGIN } from '../math';
 import { traceBends } from './bends';
 import { roundPathCorners } from './corners';
-
 import { fitCurvesToFrame, getPointsPerTurn, offsetCurve, sampleCurve } from './curves';
 import type { Motif, MotifStyle } from './motif';
 import { createEnvelope, createGradedFractions, getRepeatCount } from './variation';
@@ -46,12 +45,12 @@ function drawMeander(frame: Frame, style: MotifStyle, random: Random): Mark[] {
       curve.length - random.getInteger(0, 1),
     ),
   );
-  return [curve, ...branches].map((points, index) => createStroke(points, index === 0));
+  return createStrokes([curve, ...branches]);
 }
 
 /** A few wide bends, followed for most of the way by parallel strokes. */
 function drawRibbon(frame: Frame, style: MotifStyle, random: Random): Mark[] {
-  const bendCount = getRepeatCount(frame.length, Math.max(160, frame.width * 0.6), 3, 5);
+  const bendCount = getRepeatCount(frame.length, Math.max(150, frame.width * 0.52), 3, 5);
   const getRadius = createEnvelope(0.62, random);
   const path = traceBends(
     {
@@ -71,7 +70,7 @@ function drawRibbon(frame: Frame, style: MotifStyle, random: Random): Mark[] {
       curve.length - getTrimCount(),
     );
   });
-  return [curve, ...parallels].map((points, index) => createStroke(points, index === 0));
+  return createStrokes([curve, ...parallels]);
 }
 
 /** Two or three long, staggered strokes that follow the edge of a neighbouring element. */
@@ -108,9 +107,7 @@ function drawArcs(frame: Frame, style: MotifStyle, random: Random): Mark[] {
       );
     },
   );
-  return fitCurvesToFrame(arcs, frame, 1.1).map((points, index) =>
-    createStroke(points, index === boldIndex),
-  );
+  return createStrokes(fitCurvesToFrame(arcs, frame, 1.1), boldIndex);
 }
 
 /** Parallel strokes that climb and fall back by uneven right angles. */
@@ -167,9 +164,7 @@ function drawTendrils(frame: Frame, style: MotifStyle, random: Random): Mark[] {
     }
     return points;
   });
-  return fitCurvesToFrame(tendrils, frame, 1.2).map((points, index) =>
-    createStroke(points, index === 0),
-  );
+  return createStrokes(fitCurvesToFrame(tendrils, frame, 1.2));
 }
 
 export const OPEN_PATH_MOTIFS = {

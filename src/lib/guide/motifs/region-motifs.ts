@@ -24,7 +24,7 @@ function sampleOutline(pointCount: number, getRadius: (angle: number) => number)
 
 /** One rounded, convex shape. */
 function drawPebble(frame: Frame, _style: MotifStyle, random: Random): Mark[] {
-  const outline = sampleOutline(15, createOutline(random.getNumber(0.045, 0.075), random));
+  const outline = sampleOutline(15, createOutline(3, random.getNumber(0.4, 0.65), random));
   return fitCurvesToFrame([outline], frame).map(createRegion);
 }
 

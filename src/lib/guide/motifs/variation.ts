@@ -52,12 +52,19 @@ export function createGradedFractions(
   });
 }
 
-/** Returns the radius, at most 1, of a rounded and asymmetric outline at each angle. */
-export function createOutline(distortion: number, random: Random): (angle: number) => number {
-  const ovalPhase = random.getNumber(0, FULL_TURN);
-  const trianglePhase = random.getNumber(0, FULL_TURN);
+/** Returns the radius, about 1, of an asymmetric outline with `lobeCount` bulges at each angle. */
+export function createOutline(
+  lobeCount: number,
+  distortion: number,
+  random: Random,
+): (angle: number) => number {
+  const lobePhase = random.getNumber(0, FULL_TURN);
+  const skewPhase = random.getNumber(0, FULL_TURN);
+  // At a distortion of 1, the outline is just flat between its lobes.
+  const amplitude = distortion / (lobeCount ** 2 + 1);
   return (angle) =>
-    (1 +
-      distortion * (0.6 * Math.sin(2 * angle + ovalPhase) + Math.sin(3 * angle + trianglePhase))) /
-    (1 + 1.6 * distortion);
+    1 +
+    amplitude *
+      (Math.sin(lobeCount * angle + lobePhase) +
+        0.7 * Math.sin((lobeCount - 1) * angle + skewPhase));
 }

@@ -1,7 +1,7 @@
 import { clampNumber } from '@/lib/geometry/number';
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
-import { createStroke, type Mark } from '../marks';
+import { createStroke, createStrokes, type Mark } from '../marks';
 import { createSeries, FULL_TURN, interpolateNumber } from '../math';
 import { roundPathCorners } from './corners';
 import { fitCurvesToFrame, sampleCurve } from './curves';
@@ -13,10 +13,15 @@ const POINTS_PER_CYCLE = 9;
 /** Parallel waves whose crests shift from row to row, like folds in cloth. */
 function drawSwell(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   const cycleCount =
-    clampNumber(frame.length / style.wavelength, 1.2, 2.6) * random.getNumber(0.85, 1.1);
+    clampNumber(frame.length / style.wavelength, 1.3, 4) * random.getNumber(0.85, 1.1);
   const height = (frame.length / cycleCount) * interpolateNumber(0.09, 0.22, style.curvature);
   const amplitude = Math.min(0.48, (2 * height) / frame.width);
-  const rowCount = getRepeatCount(frame.width * (1 - amplitude), style.strokeSpacing * 0.75, 3, 7);
+  const rowCount = getRepeatCount(
+    frame.width * (1 - amplitude),
+    style.strokeSpacing * 0.75,
+    3,
+    cycleCount > 2.6 ? 5 : 7,
+  );
   const boldIndex = random.getInteger(0, rowCount - 1);
   const phase = random.getNumber(0, FULL_TURN);
   const phaseShift = random.getSign() * Math.min(1.3, (0.36 * (1 - amplitude)) / amplitude);
@@ -63,9 +68,7 @@ function drawStrands(frame: Frame, style: MotifStyle, random: Random): Mark[] {
       },
     ),
   );
-  return fitCurvesToFrame(strands, frame).map((points, index) =>
-    createStroke(points, index === boldIndex),
-  );
+  return createStrokes(fitCurvesToFrame(strands, frame), boldIndex);
 }
 
 /** One stroke that swings quickly from side to side, building up and dying away. */
@@ -85,9 +88,7 @@ function drawOscillation(frame: Frame, style: MotifStyle, random: Random): Mark[
     const y = 0.65 * frame.width * ((-1) ** index * size + 0.2 * getDrift(along));
     return { x: along * frame.length + slant * y, y };
   });
-  return fitCurvesToFrame([roundPathCorners(crests, crestRadius)], frame, 1.15).map((points) =>
-    createStroke(points, true),
-  );
+  return createStrokes(fitCurvesToFrame([roundPathCorners(crests, crestRadius)], frame, 1.15));
 }
 
 /** Waves that fall out of step and cross, like a twisted band. */
@@ -113,7 +114,7 @@ function drawTwist(frame: Frame, style: MotifStyle, random: Random): Mark[] {
       },
     ),
   );
-  return fitCurvesToFrame(waves, frame).map((points, index) => createStroke(points, index === 0));
+  return createStrokes(fitCurvesToFrame(waves, frame));
 }
 
 /** Short S-shaped wavefronts, one behind another. */
@@ -135,16 +136,14 @@ function drawRipples(frame: Frame, style: MotifStyle, random: Random): Mark[] {
       y,
     }));
   });
-  return fitCurvesToFrame(ripples, frame).map((points, index) =>
-    createStroke(points, index === boldIndex),
-  );
+  return createStrokes(fitCurvesToFrame(ripples, frame), boldIndex);
 }
 
 /** One long stroke whose waves rise and subside. */
 function drawUndulation(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   const cycleCount = clampNumber(
-    frame.length / Math.max(0.4 * style.wavelength, 2.2 * frame.width),
-    2.2,
+    frame.length / Math.max(0.55 * style.wavelength, 2.2 * frame.width),
+    1.6,
     5,
   );
   const getSize = createEnvelope(0.15, random);
