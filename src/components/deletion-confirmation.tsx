@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { useGuardedWrite } from '@/hooks/use-guarded-write';
 import { ConfirmSheet } from './confirm-sheet';
-import { DoubleTapGuard } from './double-tap-guard';
 
 type DeletionConfirmationProps = {
   title: string;
@@ -14,17 +14,13 @@ type DeletionConfirmationProps = {
 
 /** A sheet that is open while mounted, and calls `onDelete` once the user confirms. */
 export function DeletionConfirmation({ onDelete, onClose, ...texts }: DeletionConfirmationProps) {
+  const { t } = useTranslation();
   const runGuardedWrite = useGuardedWrite();
 
   function confirmDeletion(): void {
-    runGuardedWrite(onDelete);
+    runGuardedWrite(onDelete, t('common.deletionFailed'));
     onClose();
   }
 
-  return (
-    <>
-      <ConfirmSheet isOpen onConfirm={confirmDeletion} onCancel={onClose} {...texts} />
-      <DoubleTapGuard />
-    </>
-  );
+  return <ConfirmSheet isOpen onConfirm={confirmDeletion} onCancel={onClose} {...texts} />;
 }

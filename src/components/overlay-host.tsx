@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useOverlayStore } from '@/store/stores';
+import { DoubleTapGuard } from './double-tap-guard';
 import { Toast } from './toast';
 
 /** Draws sheets and the toast over `children`, which an open sheet hides from screen readers. */
@@ -17,6 +18,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
         </View>
       </PortalProvider>
       <Toast />
+      <DoubleTapGuard />
     </View>
   );
 }

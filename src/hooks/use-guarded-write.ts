@@ -8,12 +8,12 @@ export function useGuardedWrite() {
   const showToast = useOverlayStore((state) => state.showToast);
 
   return useCallback(
-    (writeChanges: () => void): boolean => {
+    (writeChanges: () => void, failureMessage: string = t('common.writeFailed')): boolean => {
       try {
         writeChanges();
         return true;
       } catch {
-        showToast(t('common.writeFailed'));
+        showToast(failureMessage);
         return false;
       }
     },

@@ -6,11 +6,11 @@ import { useGuardedWrite } from './use-guarded-write';
 /** Returns a function that stores changed settings and reports success. */
 export function useUpdateSettings() {
   const { settingsStore } = useStores();
-  const tryWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
 
   return useCallback(
     (changes: Partial<Settings>) =>
-      tryWrite(() => settingsStore.getState().updateSettings(changes)),
-    [settingsStore, tryWrite],
+      runGuardedWrite(() => settingsStore.getState().updateSettings(changes)),
+    [settingsStore, runGuardedWrite],
   );
 }

@@ -7,6 +7,7 @@ import { GuideSetupScreen } from '@/features/guide-setup/guide-setup-screen';
 import { PageDetailScreen } from '@/features/page-detail/page-detail-screen';
 import { ReflectionScreen } from '@/features/reflection/reflection-screen';
 import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
+import { useOverlayStore } from '@/store/stores';
 import { TabNavigator } from './tab-navigator';
 import type { RootStackParamList } from './types';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -16,11 +17,13 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const isMotionReduced = useIsMotionReduced();
+  const recordTransition = useOverlayStore((state) => state.recordTransition);
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <OverlayHost>
         <Stack.Navigator
+          screenListeners={{ focus: recordTransition }}
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -130,7 +130,7 @@ describe('deleting a page', () => {
 
     await deleteOpenPage();
 
-    expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/^That couldn’t be deleted/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Thursday evening' })).toBeOnTheScreen();
   });
 });
