@@ -34,3 +34,8 @@ export async function tapSlider(page, name, fraction) {
     position: { x: thumbSize / 2 + fraction * (width - thumbSize), y: height / 2 },
   });
 }
+
+/** Waits until the app accepts touches again, after a screen or sheet has opened or closed. */
+export async function waitForTransition(page) {
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+}

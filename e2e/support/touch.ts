@@ -1,3 +1,5 @@
+import { waitForTransition } from './test';
+
 const MOVE_STEP_COUNT = 8;
 /** A finger that lifts while moving starts a fling, and Chromium drops the tap that ends a fling. */
 const LIFT_DELAY_MS = 150;
@@ -7,6 +9,7 @@ const LIFT_DELAY_MS = 150;
  * coordinates, and a finger's id is any small integer.
  */
 export async function createTouchscreen(page) {
+  await waitForTransition(page);
   const session = await page.context().newCDPSession(page);
   let fingers = [];
 
