@@ -1,11 +1,23 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OverlayHost } from '@/components/overlay-host';
+import { AboutScreen } from '@/features/about/about-screen';
+import { LicensesScreen } from '@/features/about/licenses-screen';
+import { ExportScreen } from '@/features/backup/export-screen';
+import { RestoreScreen } from '@/features/backup/restore-screen';
 import { CanvasScreen } from '@/features/canvas/canvas-screen';
 import { CheckInScreen } from '@/features/check-in/check-in-screen';
+import { CompareScreen } from '@/features/compare/compare-screen';
+import { EditLayerScreen } from '@/features/edit-layer/edit-layer-screen';
 import { GuideSetupScreen } from '@/features/guide-setup/guide-setup-screen';
+import { WelcomeScreen } from '@/features/onboarding/welcome-screen';
 import { PageDetailScreen } from '@/features/page-detail/page-detail-screen';
+import { PageViewerScreen } from '@/features/page-detail/page-viewer-screen';
 import { ReflectionScreen } from '@/features/reflection/reflection-screen';
+import { RemindersScreen } from '@/features/reminders/reminders-screen';
+import { ReplayScreen } from '@/features/replay/replay-screen';
+import { PrivacyScreen } from '@/features/settings/privacy-screen';
+import { CropScreen } from '@/features/snapshot/crop-screen';
 import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 import { useOverlayStore } from '@/store/stores';
 import { TabNavigator } from './tab-navigator';
@@ -36,6 +48,18 @@ export function RootNavigator() {
           />
           <Stack.Screen name="Reflection" component={ReflectionScreen} />
           <Stack.Screen name="PageDetail" component={PageDetailScreen} />
+          <Stack.Screen name="Crop" component={CropScreen} />
+          <Stack.Screen name="PageViewer" component={PageViewerScreen} />
+          <Stack.Screen name="EditLayer" component={EditLayerScreen} />
+          <Stack.Screen name="Replay" component={ReplayScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Reminders" component={RemindersScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
         </Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>

@@ -18,6 +18,18 @@ export type RootStackParamList = {
   Canvas: { layerId: string };
   Reflection: { layerId: string };
   PageDetail: { pageId: string };
+  Crop: { layerId: string; photoUri: string };
+  PageViewer: { pageId: string };
+  EditLayer: { layerId: string };
+  Replay: { layerId: string };
+  Compare: { pageId: string };
+  Export: undefined;
+  Restore: undefined;
+  Privacy: undefined;
+  Reminders: undefined;
+  About: undefined;
+  Licenses: undefined;
+  Welcome: undefined;
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -30,6 +30,9 @@ export type Services = {
   createId(): string;
 };
 
+/** The services that give a record its id and timestamps. */
+export type RecordServices = Pick<Services, 'clock' | 'createId'>;
+
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {

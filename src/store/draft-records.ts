@@ -7,9 +7,7 @@ import type { Page } from '@/models/page';
 import { getPaperAspect } from '@/models/paper';
 import type { Draft } from '@/models/records';
 import type { Settings } from '@/models/settings';
-import type { Services } from '@/services/services';
-
-type RecordServices = Pick<Services, 'clock' | 'createId'>;
+import type { RecordServices } from '@/services/services';
 
 function createRecordMetadata({ clock, createId }: RecordServices) {
   const timestamp = clock.getTimestamp();

@@ -5,7 +5,7 @@ import type { CheckIn, LayerChanges } from '@/models/layer';
 import type { Page } from '@/models/page';
 import type { Draft } from '@/models/records';
 import type { TraceEvent } from '@/models/trace-event';
-import type { Services } from '@/services/services';
+import type { RecordServices } from '@/services/services';
 import {
   completeLayer,
   createDraftLayer,
@@ -46,10 +46,7 @@ export function listOpenDrafts(state: DraftState) {
   return Object.values(state.openDrafts).filter((draft) => draft !== undefined);
 }
 
-export function createDraftStore(
-  database: Database,
-  services: Pick<Services, 'clock' | 'createId'>,
-) {
+export function createDraftStore(database: Database, services: RecordServices) {
   const { journalReader, feelings } = database;
   const writer = createDraftWriter(database);
 

@@ -7,6 +7,7 @@ import type { DraftState } from './draft-store';
 import type { FeelingState } from './feeling-store';
 import type { JournalState } from './journal-store';
 import type { OverlayState } from './overlay-store';
+import type { PromptState } from './prompt-store';
 
 const StoresContext = createContext<Stores | null>(null);
 
@@ -32,6 +33,10 @@ export function useDraftStore<Value>(selector: (state: DraftState) => Value): Va
 
 export function useFeelingStore<Value>(selector: (state: FeelingState) => Value): Value {
   return useStore(useStores().feelingStore, selector);
+}
+
+export function usePromptStore<Value>(selector: (state: PromptState) => Value): Value {
+  return useStore(useStores().promptStore, selector);
 }
 
 export function useOverlayStore<Value>(selector: (state: OverlayState) => Value): Value {
