@@ -2,6 +2,7 @@ import { type GuideParams, guideParamsSchema } from '@/models/guide';
 import { type GuideGeometry, guideGeometrySchema } from '@/models/guide-geometry';
 import { type Layer, layerSchema } from '@/models/layer';
 import { type Page, pageSchema } from '@/models/page';
+import type { PageDocument } from '@/models/page-document';
 import type { LayerRecords } from '@/models/records';
 import { encodedEventLogSchema, type TraceEvent } from '@/models/trace-event';
 import type { JournalStorage } from './deletion';
@@ -49,6 +50,13 @@ export function createJournalReader({ records, layerIndex }: JournalStorage) {
     return { layer, guideParams, geometry, events };
   }
 
+  /** Includes drafts, and omits a layer with an unreadable record. Returns `null` without layers. */
+  function readPageDocument(pageId: string): PageDocument | null {
+    const page = readPage(pageId);
+    const layers = readPageLayers(pageId).flatMap((layer) => readLayerRecords(layer.id) ?? []);
+    return page && layers.length > 0 ? { page, layers } : null;
+  }
+
   return {
     listLayerEntries: layerIndex.listEntries,
     listPageEntries: layerIndex.listPageEntries,
@@ -59,5 +67,6 @@ export function createJournalReader({ records, layerIndex }: JournalStorage) {
     readGeometry,
     readEvents,
     readLayerRecords,
+    readPageDocument,
   };
 }

@@ -2,6 +2,7 @@ import { guideParamsSchema } from '@/models/guide';
 import { guideGeometrySchema } from '@/models/guide-geometry';
 import { type Layer, layerSchema } from '@/models/layer';
 import { type Page, pageSchema } from '@/models/page';
+import type { PageDocument } from '@/models/page-document';
 import type { LayerRecords } from '@/models/records';
 import { encodeEventLog } from '@/models/trace-event';
 import { type JournalStorage, runDeletion } from './deletion';
@@ -42,16 +43,26 @@ export function createJournalWriter(storage: JournalStorage) {
   }
 
   /** The layer record goes last, so a layer is listed only once all of its records exist. */
-  function writeLayer({ page, layer, guideParams, geometry, events }: LayerWrite): void {
-    changePage(layer.pageId, () => {
-      if (page) records.writeRecord(getPageKey(page.id), pageSchema, page);
-      if (geometry) records.writeRecord(getGeometryKey(layer.id), guideGeometrySchema, geometry);
-      if (events) records.writeJson(getEventsKey(layer.id), encodeEventLog(events));
-      if (guideParams) {
-        records.writeRecord(getGuideParamsKey(layer.id), guideParamsSchema, guideParams);
-      }
-      records.writeRecord(getLayerKey(layer), layerSchema, layer);
-      layerIndex.addEntry(getLayerKey(layer));
+  function writeLayerRecords({ page, layer, guideParams, geometry, events }: LayerWrite): void {
+    if (page) records.writeRecord(getPageKey(page.id), pageSchema, page);
+    if (geometry) records.writeRecord(getGeometryKey(layer.id), guideGeometrySchema, geometry);
+    if (events) records.writeJson(getEventsKey(layer.id), encodeEventLog(events));
+    if (guideParams) {
+      records.writeRecord(getGuideParamsKey(layer.id), guideParamsSchema, guideParams);
+    }
+    records.writeRecord(getLayerKey(layer), layerSchema, layer);
+    layerIndex.addEntry(getLayerKey(layer));
+  }
+
+  function writeLayer(layerWrite: LayerWrite): void {
+    changePage(layerWrite.layer.pageId, () => writeLayerRecords(layerWrite));
+  }
+
+  /** Writes the page and `layers`, deleted ones too. The page's other layers are unchanged. */
+  function writePageDocument({ page, layers }: PageDocument): void {
+    changePage(page.id, () => {
+      records.writeRecord(getPageKey(page.id), pageSchema, page);
+      layers.forEach(writeLayerRecords);
     });
   }
 
@@ -65,5 +76,12 @@ export function createJournalWriter(storage: JournalStorage) {
     changePage(pageId, () => runDeletion(storage, pageId, { pageId, layerIds }));
   }
 
-  return { addPageChangeListener, writePage, writeLayer, deleteLayer, deletePage };
+  return {
+    addPageChangeListener,
+    writePage,
+    writeLayer,
+    writePageDocument,
+    deleteLayer,
+    deletePage,
+  };
 }
