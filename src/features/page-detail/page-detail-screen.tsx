@@ -8,6 +8,7 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { usePageRecords } from '@/hooks/use-page-records';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { LayerList } from './components/layer-list';
+import { PageActions } from './components/page-actions';
 import { PageMenu } from './components/page-menu';
 import { PageOverview } from './components/page-overview';
 
@@ -40,6 +41,7 @@ export function PageDetailScreen({ navigation, route }: RootStackScreenProps<'Pa
       {page ? (
         <>
           <PageOverview page={page} layers={previewLayers} />
+          <PageActions pageId={pageId} layers={layers} />
           <LayerList layers={layers} storedLayerCount={storedLayerCount} />
         </>
       ) : (
