@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
+import { moveCorner } from '@/lib/geometry/move-corner';
+import type { Quad, Size } from '@/models/geometry';
+import { CANVAS_COLORS } from '@/styles/canvas-colors';
+import { DragHandle } from './drag-handle';
+
+const CORNER_NAMES = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'] as const;
+const OUTLINE_WIDTH = 2;
+
+type CornerHandlesProps = {
+  /** The size of the parent view, in points. */
+  size: Size;
+  /** Fractions of `size`, clockwise from the top left. They stay convex, and between 0 and 1. */
+  corners: Quad;
+  onChange(corners: Quad): void;
+  /** Called after each drag or screen reader action. */
+  onChangeEnd?(): void;
+  /** Receives the index of the corner when its drag starts, and `null` when the drag ends. */
+  onDraggedIndexChange?(index: number | null): void;
+};
+
+/** Covers its parent with the outline of a quadrilateral and a handle on each corner. */
+export function CornerHandles({
+  size,
+  corners,
+  onChange,
+  onChangeEnd,
+  onDraggedIndexChange,
+}: CornerHandlesProps) {
+  const { t } = useTranslation();
+  const positions = corners.map(({ x, y }) => ({ x: x * size.width, y: y * size.height }));
+
+  function handleMoveEnd(): void {
+    onDraggedIndexChange?.(null);
+    onChangeEnd?.();
+  }
+
+  return (
+    <View style={styles.handles}>
+      <View aria-hidden style={styles.outline}>
+        <Svg width="100%" height="100%">
+          <Polygon
+            points={positions.map(({ x, y }) => `${x},${y}`).join(' ')}
+            fill="none"
+            stroke={CANVAS_COLORS.cornerMark}
+            strokeWidth={OUTLINE_WIDTH}
+          />
+        </Svg>
+      </View>
+      {CORNER_NAMES.map((name, index) => (
+        <DragHandle
+          key={name}
+          accessibilityLabel={t(`canvas.corners.${name}`)}
+          position={positions[index]}
+          onDragStart={() => onDraggedIndexChange?.(index)}
+          onMove={({ x, y }) =>
+            onChange(moveCorner(corners, index, { x: x / size.width, y: y / size.height }))
+          }
+          onMoveEnd={handleMoveEnd}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  handles: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+  outline: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+});
