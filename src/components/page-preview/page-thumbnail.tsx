@@ -7,7 +7,7 @@ import { PagePreview, type PagePreviewProps } from './page-preview';
 /** Strokes keep at least the width, in points, that they have on a sheet of this width. */
 const LEGIBLE_PAPER_WIDTH = 140;
 
-type PageThumbnailProps = Omit<PagePreviewProps, 'strokeScale'> & { size: Size };
+type PageThumbnailProps = Pick<PagePreviewProps, 'layers' | 'paperAspect'> & { size: Size };
 
 /** A small page preview, centred in a box of `size` whatever the shape of its paper. */
 export function PageThumbnail({ layers, paperAspect, size }: PageThumbnailProps) {
@@ -17,7 +17,12 @@ export function PageThumbnail({ layers, paperAspect, size }: PageThumbnailProps)
   return (
     <View aria-hidden style={[styles.box, size]}>
       <View style={{ width }}>
-        <PagePreview layers={layers} paperAspect={paperAspect} strokeScale={strokeScale} />
+        <PagePreview
+          layers={layers}
+          paperAspect={paperAspect}
+          strokeScale={strokeScale}
+          resolution="thumbnail"
+        />
       </View>
     </View>
   );
