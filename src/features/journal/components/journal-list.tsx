@@ -1,9 +1,9 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DraftDiscardConfirmation } from '@/components/draft-discard-confirmation';
+import { VirtualList } from '@/components/virtual-list';
 import type { LayerEntry } from '@/db/keys';
 import { useToday } from '@/hooks/use-today';
 import type { Layer } from '@/models/layer';
@@ -27,8 +27,6 @@ export function JournalList({ entries }: { entries: readonly LayerEntry[] }) {
   const rows = useMemo(() => buildJournalRows(entries), [entries]);
   const today = useToday();
   const [draftToDiscard, setDraftToDiscard] = useState<Layer | null>(null);
-  const listRef = useRef<FlashListRef<JournalRow>>(null);
-  useScrollToTop(listRef);
 
   const renderRow = useCallback(
     ({ item: { type, entry } }: ListRenderItemInfo<JournalRow>) => (
@@ -45,8 +43,7 @@ export function JournalList({ entries }: { entries: readonly LayerEntry[] }) {
 
   return (
     <>
-      <FlashList
-        ref={listRef}
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
