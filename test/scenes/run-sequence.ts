@@ -1,9 +1,9 @@
 import { getMaxCornerDistance } from '@/lib/tracking/corners';
 import { createPoseEstimator, type Pose } from '@/lib/tracking/pose-estimator';
 import type { Quad } from '@/models/geometry';
+import { SEQUENCE_DURATION_S, type Sequence } from './motion';
 import { renderScene } from './render-scene';
 import { getExpectedCorners, type Scene } from './scene';
-import { SEQUENCE_DURATION_S, type Sequence } from './sequences';
 
 export const FRAMES_PER_SECOND = 15;
 

@@ -7,11 +7,16 @@ import { createSheet, createStroke, PAPER_COLORS, SHEET_CORNERS } from './sheets
 
 export const FRAME_SIZE = { width: 240, height: 320 };
 
+/** Keeps the far reaches of the desk from passing behind the camera. */
+const MIN_DEPTH = 0.1;
+
 /** A pinhole camera that looks at (`x`, `y`) on the desk. Angles are in radians. */
 export type Camera = Point & {
   distance: number;
   tilt: number;
   roll: number;
+  /** Turns the camera to the right about its own centre, away from (`x`, `y`). */
+  pan: number;
   focalLengthPx: number;
 };
 
@@ -38,9 +43,14 @@ const PAPER_DESK_NAMES: Record<keyof typeof PAPER_COLORS, DeskName[]> = {
 export function projectPoint(point: Point, camera: Camera): Point {
   const x = point.x - camera.x;
   const y = point.y - camera.y;
-  const scale = camera.focalLengthPx / (camera.distance - y * Math.sin(camera.tilt));
+  const depth = camera.distance - y * Math.sin(camera.tilt);
+  const { x: viewX, y: viewDepth } = placePoint(
+    { x, y: depth },
+    { x: 0, y: 0, rotation: camera.pan },
+  );
+  const scale = camera.focalLengthPx / Math.max(viewDepth, MIN_DEPTH);
   return placePoint(
-    { x: x * scale, y: y * Math.cos(camera.tilt) * scale },
+    { x: viewX * scale, y: y * Math.cos(camera.tilt) * scale },
     { x: FRAME_SIZE.width / 2, y: FRAME_SIZE.height / 2, rotation: camera.roll },
   );
 }
@@ -61,6 +71,7 @@ function createCamera(random: Random): Camera {
     distance: focalLengthPx / sheetWidthPx,
     tilt: random.getNumber(0, 0.65),
     roll: random.getNumber(-0.08, 0.08),
+    pan: 0,
     focalLengthPx,
   };
 }
@@ -91,7 +102,7 @@ export function moveSheet(scene: Scene, { x = 0, y = 0, rotation = 0 }: Partial<
 
 export function moveCamera(
   scene: Scene,
-  { x = 0, y = 0, distance = 0, tilt = 0, roll = 0 }: Partial<Camera>,
+  { x = 0, y = 0, distance = 0, tilt = 0, roll = 0, pan = 0 }: Partial<Camera>,
 ): Scene {
   const start = scene.camera;
   return {
@@ -103,6 +114,7 @@ export function moveCamera(
       distance: start.distance + distance,
       tilt: start.tilt + tilt,
       roll: start.roll + roll,
+      pan: start.pan + pan,
     },
   };
 }

@@ -1,55 +1,15 @@
-import { clampNumber } from '@/lib/geometry/number';
 import type { Random } from '@/lib/random';
 import { createHand, SKIN_COLORS } from './hand';
-import { createScene, FRAME_SIZE, moveCamera, moveSheet, type Scene } from './scene';
+import {
+  addCameraShake,
+  createOscillation,
+  getProgress,
+  SEQUENCE_DURATION_S,
+  type Sequence,
+} from './motion';
+import { createScene, FRAME_SIZE, moveCamera, moveSheet } from './scene';
 import { placePoint } from './shapes';
 import { createPaintPatch, createSketchbook, createStroke, SHEET_CORNERS } from './sheets';
-
-export const SEQUENCE_DURATION_S = 4;
-
-export type Sequence = {
-  getScene(timeS: number): Scene;
-  /** The time at which the sheet is at rest again after a bump or an absence. */
-  recoveryStartS?: number;
-};
-
-/** Eases from 0 at `startS` to 1 at `endS`. */
-function getProgress(timeS: number, startS: number, endS: number): number {
-  const fraction = clampNumber((timeS - startS) / (endS - startS), 0, 1);
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
-/** Returns a function of time: a slow sway, a faster correction and a small tremor. */
-function createOscillation(amplitude: number, random: Random): (timeS: number) => number {
-  const waves = [
-    { frequencyHz: random.getNumber(0.2, 0.5), gain: 1 },
-    { frequencyHz: random.getNumber(1, 2), gain: 0.25 },
-    { frequencyHz: random.getNumber(4, 7), gain: 0.05 },
-  ].map((wave) => ({ ...wave, phase: random.getNumber(0, 1) }));
-  return (timeS) =>
-    waves.reduce(
-      (sum, { frequencyHz, gain, phase }) =>
-        sum + amplitude * gain * Math.sin(2 * Math.PI * (frequencyHz * timeS + phase)),
-      0,
-    );
-}
-
-/** A `strength` of 1 is a phone held in one hand. */
-function addCameraShake(
-  getScene: Sequence['getScene'],
-  strength: number,
-  random: Random,
-): Sequence {
-  const oscillations = [0.07, 0.07, 0.08, 0.05, 0.04].map((amplitude) =>
-    createOscillation(amplitude * strength, random),
-  );
-  return {
-    getScene(timeS) {
-      const [x, y, distance, tilt, roll] = oscillations.map((getValue) => getValue(timeS));
-      return moveCamera(getScene(timeS), { x, y, distance, tilt, roll });
-    },
-  };
-}
 
 function createHandHeldSequence(random: Random, scene = createScene(random)): Sequence {
   return addCameraShake(() => scene, 1, random);
@@ -123,17 +83,38 @@ function createSketchbookSequence(random: Random): Sequence {
   return addCameraShake(() => scene, 0.3, random);
 }
 
-function createPartialViewSequence(random: Random): Sequence {
+/** The sheet's centre ends this far from the frame's edge, with a fifth of its width out of view. */
+const PARTIAL_VIEW_MARGIN = 0.3;
+
+function createSlideSequence(random: Random): Sequence {
+  const scene = createScene(random);
+  const { camera, sheetPlacement } = scene;
+  const halfViewWidth = ((FRAME_SIZE.width / 2) * camera.distance) / camera.focalLengthPx;
+  const endX = camera.x + random.getSign() * (halfViewWidth - PARTIAL_VIEW_MARGIN);
+  return {
+    getScene(timeS) {
+      const progress = getProgress(timeS, 0.5, 2.5);
+      const y = 0.05 * Math.sin(2 * timeS);
+      return moveSheet(scene, {
+        x: endX * progress,
+        y,
+        rotation: -sheetPlacement.rotation * progress,
+      });
+    },
+  };
+}
+
+function createPanSequence(random: Random): Sequence {
   const scene = { ...createScene(random), sheetPlacement: { x: 0, y: 0, rotation: 0 } };
-  const { x, distance, focalLengthPx } = scene.camera;
-  const halfViewWidth = ((FRAME_SIZE.width / 2) * distance) / focalLengthPx;
-  // The sheet slides until a fifth of its width is out of view.
-  const endX = x + random.getSign() * (halfViewWidth - 0.3);
-  return addCameraShake(
-    (timeS) => moveSheet(scene, { x: endX * getProgress(timeS, 0.5, 2.5) }),
-    0.3,
-    random,
-  );
+  const { focalLengthPx, distance } = scene.camera;
+  const halfViewAngle = Math.atan(FRAME_SIZE.width / 2 / focalLengthPx);
+  const endPan = random.getSign() * (halfViewAngle - Math.atan(PARTIAL_VIEW_MARGIN / distance));
+  return { getScene: (timeS) => moveCamera(scene, { pan: endPan * getProgress(timeS, 0.5, 2.5) }) };
+}
+
+/** Three sides do not show a change of tilt along the hidden side, so this case has no target. */
+export function createTiltingPartialViewSequence(random: Random): Sequence {
+  return addCameraShake(createSlideSequence(random).getScene, 0.3, random);
 }
 
 function createRemovalSequence(random: Random): Sequence {
@@ -165,6 +146,7 @@ export const SEQUENCE_FACTORIES = {
   'black paper': (random) =>
     createHandHeldSequence(random, createScene(random, { paper: 'black' })),
   'open sketchbook': createSketchbookSequence,
-  'one side out of view': createPartialViewSequence,
+  'one side slid out of view': createSlideSequence,
+  'one side panned out of view': createPanSequence,
   'sheet taken away': createRemovalSequence,
 } satisfies Record<string, (random: Random) => Sequence>;

@@ -1,6 +1,7 @@
 import type { Random } from '@/lib/random';
+import { SEQUENCE_DURATION_S } from './motion';
 import { createScene, moveCamera, moveSheet, type Scene } from './scene';
-import { SEQUENCE_DURATION_S, SEQUENCE_FACTORIES } from './sequences';
+import { SEQUENCE_FACTORIES } from './sequences';
 import { createRectangle } from './shapes';
 
 function createSequenceStill(name: keyof typeof SEQUENCE_FACTORIES, random: Random): Scene {

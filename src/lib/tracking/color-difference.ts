@@ -7,7 +7,7 @@ export type EdgeColors = { innerColor: LogColor; outerColor: LogColor };
 const SURFACE_LUMA_WEIGHT = 0.25;
 
 /** A surface's colour may vary by this many units, plus this fraction of its edge's contrast. */
-const BASE_TOLERANCE = 7;
+const BASE_TOLERANCE = 8;
 const CONTRAST_TOLERANCE = 0.3;
 
 export function getColorDistance(first: LogColor, second: LogColor, lumaWeight = 1): number {

@@ -12,10 +12,10 @@ export type LogColor = { luma: number; blueYellow: number; redGreen: number };
 export type LogColorPlanes = { luma: Int16Array; blueYellow: Int16Array; redGreen: Int16Array };
 
 /** One unit is a brightness change of about 0.4%. Integers are much faster without a JIT. */
-const LOG_SCALE = 256;
+const LOG_SCALE = 320;
 
 /** Added before the logarithm, so that it does not amplify sensor noise in dark pixels. */
-const BLACK_OFFSET = 40;
+const BLACK_OFFSET = 80;
 
 /** Indexed by the sum of one channel of two pixels. */
 const LOG_TABLE = Int16Array.from({ length: 511 }, (_, sum) =>

@@ -1,7 +1,10 @@
 import type { Quad } from '@/models/geometry';
 import type { RgbaFrame, TrackingStatus } from '@/models/tracking';
-import { getMaxCornerDistance, scaleCorners } from './corners';
+import { scaleCorners } from './corners';
+import { INITIAL_DETECTION_HISTORY, isSearchDue, isVerificationDue } from './detection-schedule';
 import { downsampleFrame, getDownsampleFactor } from './downsample-frame';
+import { countSides } from './outline/measure-outline';
+import { getVisibleDisplacement } from './outline/visible-displacement';
 import { createPoseFilter, type PoseFilter, updatePoseFilter } from './pose-filter';
 import { redetectSheet } from './redetect-sheet';
 import { type TrackedSheet, trackSheet } from './track-sheet';
@@ -14,77 +17,68 @@ export type PoseEstimator = { estimatePose(frame: RgbaFrame, timestampMs: number
 /** The last pose is shown for this long after the sheet disappears. */
 const LOST_TIMEOUT_MS = 600;
 
-/** Detection costs about 20 tracked frames, so it is spaced out to keep the controls responsive. */
-const SEARCH_INTERVAL_MS = 400;
-
-/** A sheet with little support may have been detected wrongly under a hand, so it is checked. */
-const VERIFICATION_INTERVAL_MS = 1500;
-const VERIFIED_SUPPORT = 0.7;
-
 /** Three sides and the learned shape determine the fourth side. */
 const MIN_RELIABLE_SIDE_COUNT = 3;
 
-/** While the filter holds back a larger movement, the pose is in doubt. */
-const MAX_UNCONFIRMED_DISTANCE_PX = 8;
+/** A larger movement that the filter holds back is not learned from, as it may be an outlier. */
+const MAX_UNCONFIRMED_DISPLACEMENT_PX = 6;
 
-function isReliable(sheet: TrackedSheet | null): sheet is TrackedSheet {
-  return sheet !== null && sheet.sideCount >= MIN_RELIABLE_SIDE_COUNT;
+function isReliable(sheet: TrackedSheet | null): boolean {
+  return sheet !== null && countSides(sheet.outline) >= MIN_RELIABLE_SIDE_COUNT;
 }
 
-function getDetectionIntervalMs(
-  sheet: TrackedSheet | null,
-  previousStatus: TrackingStatus,
-): number {
-  if (isReliable(sheet))
-    return sheet.support < VERIFIED_SUPPORT ? VERIFICATION_INTERVAL_MS : Infinity;
-  // The first bad frame may be an outlier.
-  return previousStatus === 'tracking' ? Infinity : SEARCH_INTERVAL_MS;
-}
-
-/** Follows one sheet through frames of one size, with increasing timestamps. It retains no frame. */
+/** Follows one sheet through frames of one size. It retains no frame. */
 export function createPoseEstimator(): PoseEstimator {
-  let sheet: TrackedSheet | null = null;
+  /** Outlives a loss, so that the corners can take their previous order. */
+  let lastSheet: TrackedSheet | null = null;
+  /** Null while the sheet is lost. */
   let filter: PoseFilter | null = null;
   let status: TrackingStatus = 'lost';
   let lastSeenMs = -Infinity;
-  let lastDetectionMs = -Infinity;
+  let history = INITIAL_DETECTION_HISTORY;
 
-  function locateSheet(frame: RgbaFrame, timestampMs: number): TrackedSheet | null {
-    const trackedSheet = sheet && status !== 'lost' ? trackSheet(frame, sheet) : null;
-    // The absolute value keeps detection running if the clock is set back.
-    if (Math.abs(timestampMs - lastDetectionMs) < getDetectionIntervalMs(trackedSheet, status))
-      return trackedSheet;
-    lastDetectionMs = timestampMs;
-    return redetectSheet(frame, trackedSheet, sheet?.corners);
+  function isDetectionDue(trackedSheet: TrackedSheet | null, timestampMs: number): boolean {
+    if (isReliable(trackedSheet)) return isVerificationDue(history, timestampMs);
+    // The first bad frame may be an outlier.
+    return status !== 'tracking' && isSearchDue(history, timestampMs);
   }
 
-  function applyMeasurement(
-    measuredSheet: TrackedSheet | null,
-    timestampMs: number,
-  ): TrackingStatus {
-    if (!measuredSheet)
-      return Math.abs(timestampMs - lastSeenMs) < LOST_TIMEOUT_MS ? 'unstable' : 'lost';
+  function locateSheet(frame: RgbaFrame, timestampMs: number): TrackedSheet | null {
+    const trackedSheet = filter && lastSheet && trackSheet(frame, lastSheet);
+    if (!isDetectionDue(trackedSheet, timestampMs)) return trackedSheet;
+    const detectedSheet = redetectSheet(frame, trackedSheet, lastSheet?.corners);
+    history = {
+      lastDetectionMs: timestampMs,
+      trackingStartMs: detectedSheet ? timestampMs : history.trackingStartMs,
+    };
+    lastSheet = detectedSheet ?? lastSheet;
+    return detectedSheet ?? trackedSheet;
+  }
+
+  function applyMeasurement(sheet: TrackedSheet, timestampMs: number): TrackingStatus {
+    const { corners, outline } = sheet;
+    const getDisplacement = (from: Quad, to: Quad) => getVisibleDisplacement(from, to, outline);
+    filter = filter
+      ? updatePoseFilter(filter, { corners, timestampMs, getDisplacement })
+      : createPoseFilter(corners, timestampMs);
     lastSeenMs = timestampMs;
-    const { corners } = measuredSheet;
-    filter =
-      filter && status !== 'lost'
-        ? updatePoseFilter(filter, corners, timestampMs)
-        : createPoseFilter(corners, timestampMs);
-    if (getMaxCornerDistance(filter.corners, corners) > MAX_UNCONFIRMED_DISTANCE_PX)
+    if (getDisplacement(filter.corners, corners) > MAX_UNCONFIRMED_DISPLACEMENT_PX)
       return 'unstable';
-    sheet = measuredSheet;
+    lastSheet = sheet;
     return isReliable(sheet) ? 'tracking' : 'unstable';
+  }
+
+  function applyMiss(timestampMs: number): TrackingStatus {
+    if (Math.abs(timestampMs - lastSeenMs) >= LOST_TIMEOUT_MS) filter = null;
+    return filter ? 'unstable' : 'lost';
   }
 
   return {
     estimatePose(frame, timestampMs) {
       const factor = getDownsampleFactor(frame);
-      const measuredSheet = locateSheet(downsampleFrame(frame, factor), timestampMs);
-      status = applyMeasurement(measuredSheet, timestampMs);
-      return {
-        corners: filter && status !== 'lost' ? scaleCorners(filter.corners, factor) : null,
-        status,
-      };
+      const sheet = locateSheet(downsampleFrame(frame, factor), timestampMs);
+      status = sheet ? applyMeasurement(sheet, timestampMs) : applyMiss(timestampMs);
+      return { corners: filter && scaleCorners(filter.corners, factor), status };
     },
   };
 }

@@ -4,10 +4,12 @@ import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
 import { matchCornerOrder } from './corners';
 import { detectPaper } from './detect-paper';
+import { getOutlineConsistency } from './outline/appearance';
+import { measureNearbyOutline } from './outline/measure-outline';
 import { startTracking, type TrackedSheet } from './track-sheet';
 
-/** A detection must have this much more support to replace the sheet that is being tracked. */
-const MIN_SUPPORT_GAIN = 0.05;
+/** A detected outline must be this much more consistent to replace the one that is being tracked. */
+const MIN_CONSISTENCY_GAIN = 0.05;
 
 const SHARED_CORNER_DISTANCE_PX = 4;
 const MAX_AREA_RATIO = 1.3;
@@ -22,7 +24,7 @@ function isSameSheet(first: Quad, second: Quad): boolean {
 }
 
 /**
- * Runs detection, and returns the better of its result and `trackedSheet`. Detected corners take
+ * Runs detection, and returns its sheet unless `trackedSheet` is as good. The corners take
  * the order that is nearest to `previousCorners`.
  */
 export function redetectSheet(
@@ -33,9 +35,12 @@ export function redetectSheet(
   const corners = detectPaper(frame);
   const detectedSheet =
     corners && startTracking(frame, matchCornerOrder(corners, previousCorners ?? corners));
-  if (!detectedSheet || !trackedSheet) return detectedSheet ?? trackedSheet;
-  const isBetter = detectedSheet.support > trackedSheet.support + MIN_SUPPORT_GAIN;
+  if (!detectedSheet || !trackedSheet) return detectedSheet;
+  const getConsistency = (sheet: TrackedSheet) =>
+    getOutlineConsistency(measureNearbyOutline(frame, sheet.corners));
+  const isBetter =
+    getConsistency(detectedSheet) > getConsistency(trackedSheet) + MIN_CONSISTENCY_GAIN;
   return isBetter && isSameSheet(detectedSheet.corners, trackedSheet.corners)
     ? detectedSheet
-    : trackedSheet;
+    : null;
 }

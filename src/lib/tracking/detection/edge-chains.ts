@@ -1,4 +1,5 @@
 import type { Point } from '@/models/geometry';
+import type { LogColor } from '../log-color';
 import type { EdgeMap, EdgePoint } from './edge-points';
 import { fitLine, getDistanceToLine } from './line';
 
@@ -9,28 +10,38 @@ const MIN_POINT_COUNT = 4;
 const MIN_NORMAL_COSINE = 0.935;
 
 /** A chain may bow from its chord by this much, and more as it gets longer, since paper curls. */
-const MAX_BOW_PX = 2.2;
+const MAX_BOW_PX = 1.8;
 const MAX_BOW_PER_POINT_PX = 0.03;
 
 type PointGrid = (EdgePoint | null)[];
+
+/** Returns -1 when the colour steps are opposite, so that the normals should be too, and else 1. */
+function getRelativePolarity(first: LogColor, second: LogColor): number {
+  const product =
+    first.luma * second.luma +
+    first.blueYellow * second.blueYellow +
+    first.redGreen * second.redGreen;
+  return product < 0 ? -1 : 1;
+}
 
 /** Removes the connected points that share the direction of `seed` from `grid`, and returns them. */
 function extractChain(seed: EdgePoint, grid: PointGrid, neighborOffsets: number[]): EdgePoint[] {
   const chain = [seed];
   grid[seed.cellIndex] = null;
-  let sumX = seed.normalX;
-  let sumY = seed.normalY;
+  let { x: sumX, y: sumY } = seed.normal;
+  let sumLength = 1;
   for (let index = 0; index < chain.length; index++) {
-    const { cellIndex } = chain[index];
-    const minAlignment = MIN_NORMAL_COSINE * Math.sqrt(sumX * sumX + sumY * sumY);
-    const normalX = sumX;
-    const normalY = sumY;
+    const { cellIndex, normal, step } = chain[index];
+    const orientation = normal.x * sumX + normal.y * sumY < 0 ? -1 : 1;
     for (let offsetIndex = 0; offsetIndex < neighborOffsets.length; offsetIndex++) {
       const neighbor = grid[cellIndex + neighborOffsets[offsetIndex]];
-      if (!neighbor || neighbor.normalX * normalX + neighbor.normalY * normalY <= minAlignment)
-        continue;
-      sumX += neighbor.normalX;
-      sumY += neighbor.normalY;
+      if (!neighbor) continue;
+      const { x, y } = neighbor.normal;
+      const sign = orientation * getRelativePolarity(step, neighbor.step);
+      if (sign * (x * sumX + y * sumY) < MIN_NORMAL_COSINE * sumLength) continue;
+      sumX += sign * x;
+      sumY += sign * y;
+      sumLength = Math.sqrt(sumX * sumX + sumY * sumY);
       grid[neighbor.cellIndex] = null;
       chain.push(neighbor);
     }
@@ -62,7 +73,8 @@ export function linkEdgePoints({ width, height, points }: EdgeMap): Point[][] {
     const chain = extractChain(seed, grid, neighborOffsets);
     if (chain.length < MIN_POINT_COUNT) continue;
     chain.sort(
-      (first, second) => (first.x - second.x) * seed.normalY - (first.y - second.y) * seed.normalX,
+      (first, second) =>
+        (first.x - second.x) * seed.normal.y - (first.y - second.y) * seed.normal.x,
     );
     chains.push(...splitAtBends(chain));
   }

@@ -12,7 +12,13 @@ export type EdgeInterval = {
 };
 
 /** A possible side of a sheet, with its main segment's colours and sorted, disjoint intervals. */
-export type EdgeLine = Line & EdgeColors & { contrast: number; intervals: EdgeInterval[] };
+export type EdgeLine = Line &
+  EdgeColors & {
+    contrast: number;
+    intervals: EdgeInterval[];
+    /** The weighted length of all intervals. */
+    support: number;
+  };
 
 /** Returns the same edge as the side of a sheet that lies on its other side. */
 export function reverseEdgeLine(line: EdgeLine): EdgeLine {

@@ -1,10 +1,16 @@
+import { clampNumber } from '@/lib/geometry/number';
 import type { Point, Size } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
-import { createLogColorPlanes, type LogColorPlanes, writeLogColors } from '../log-color';
+import {
+  createLogColorPlanes,
+  type LogColor,
+  type LogColorPlanes,
+  writeLogColors,
+} from '../log-color';
 import { getPeakOffset } from '../peak-offset';
 
-/** A position in frame pixels, with the unit normal that points to the whiter side of its edge. */
-export type EdgePoint = Point & { normalX: number; normalY: number; cellIndex: number };
+/** A position in frame pixels, with its edge's unit normal and the colour change along that normal. */
+export type EdgePoint = Point & { normal: Point; step: LogColor; cellIndex: number };
 
 /** Edge points on a grid of `width` × `height` cells, with at most one point in a cell. */
 export type EdgeMap = Size & { points: EdgePoint[] };
@@ -13,6 +19,11 @@ export const CELL_SIZE_PX = 2;
 
 /** The weakest colour difference that counts as an edge, in `LogColor` units. */
 const MIN_GRADIENT = 10;
+
+/** In a noisy frame the threshold rises to a multiple of the median gradient, up to a clear edge. */
+const NOISE_MULTIPLE = 3;
+const CLEAR_GRADIENT = 26;
+const NOISE_SAMPLE_COUNT = 401;
 
 function createCellColors(frame: RgbaFrame, { width, height }: Size): LogColorPlanes {
   const planes = createLogColorPlanes(width * height);
@@ -45,6 +56,16 @@ function getSquaredGradients({ luma, blueYellow, redGreen }: LogColorPlanes, str
   return gradients;
 }
 
+/** Returns the squared gradient that an edge must reach, given the frame's noise and texture. */
+function getEdgeThreshold(gradients: Int32Array): number {
+  const stride = Math.floor(gradients.length / NOISE_SAMPLE_COUNT);
+  const samples = new Int32Array(NOISE_SAMPLE_COUNT).map((_, index) => gradients[index * stride]);
+  const medianGradient = Math.sqrt(samples.sort()[NOISE_SAMPLE_COUNT >> 1]);
+  return Math.round(
+    clampNumber(NOISE_MULTIPLE * medianGradient, MIN_GRADIENT, CLEAR_GRADIENT) ** 2,
+  );
+}
+
 function getSobelGradient(plane: Int16Array, index: number, width: number): Point {
   const diagonal = plane[index + width + 1] - plane[index - width - 1];
   const antidiagonal = plane[index - width + 1] - plane[index + width - 1];
@@ -54,29 +75,37 @@ function getSobelGradient(plane: Int16Array, index: number, width: number): Poin
   };
 }
 
-/** Takes the direction from the channel that changes most between the cells at ±`stride`. */
-function getEdgeNormal(
+function getColorStep(
   { luma, blueYellow, redGreen }: LogColorPlanes,
+  from: number,
+  to: number,
+): LogColor {
+  return {
+    luma: luma[to] - luma[from],
+    blueYellow: blueYellow[to] - blueYellow[from],
+    redGreen: redGreen[to] - redGreen[from],
+  };
+}
+
+/** Takes the direction from the channel that changes most, and points it the way of `step`. */
+function getEdgeNormal(
+  planes: LogColorPlanes,
+  step: LogColor,
   index: number,
-  stride: number,
   width: number,
 ): Point {
-  const lumaStep = luma[index + stride] - luma[index - stride];
-  const blueStep = blueYellow[index + stride] - blueYellow[index - stride];
-  const redStep = redGreen[index + stride] - redGreen[index - stride];
-  let plane = luma;
-  let step = lumaStep;
-  if (blueStep * blueStep > step * step) {
-    plane = blueYellow;
-    step = blueStep;
+  let plane = planes.luma;
+  let change = step.luma;
+  if (step.blueYellow * step.blueYellow > change * change) {
+    plane = planes.blueYellow;
+    change = step.blueYellow;
   }
-  if (redStep * redStep > step * step) {
-    plane = redGreen;
-    step = redStep;
+  if (step.redGreen * step.redGreen > change * change) {
+    plane = planes.redGreen;
+    change = step.redGreen;
   }
   const { x, y } = getSobelGradient(plane, index, width);
-  const whitenessStep = lumaStep + blueStep - redStep;
-  const scale = (whitenessStep * step < 0 ? -1 : 1) / (Math.sqrt(x * x + y * y) || 1);
+  const scale = (change < 0 ? -1 : 1) / (Math.sqrt(x * x + y * y) || 1);
   return { x: x * scale, y: y * scale };
 }
 
@@ -87,7 +116,7 @@ export function findEdgePoints(frame: RgbaFrame): EdgeMap {
   const planes = createCellColors(frame, { width, height });
   const gradientsX = getSquaredGradients(planes, 1);
   const gradientsY = getSquaredGradients(planes, width);
-  const threshold = MIN_GRADIENT * MIN_GRADIENT;
+  const threshold = getEdgeThreshold(gradientsX);
   const points: EdgePoint[] = [];
   for (let row = 1; row < height - 1; row++) {
     for (let column = 1; column < width - 1; column++) {
@@ -104,13 +133,13 @@ export function findEdgePoints(frame: RgbaFrame): EdgeMap {
       const after = gradients[cellIndex + stride];
       if (peak <= before || peak < after) continue;
 
-      const normal = getEdgeNormal(planes, cellIndex, stride, width);
+      const step = getColorStep(planes, cellIndex - stride, cellIndex + stride);
       const offset = getPeakOffset(before, peak, after);
       points.push({
         x: (column + 0.5 + (isVerticalEdge ? offset : 0)) * CELL_SIZE_PX,
         y: (row + 0.5 + (isVerticalEdge ? 0 : offset)) * CELL_SIZE_PX,
-        normalX: normal.x,
-        normalY: normal.y,
+        normal: getEdgeNormal(planes, step, cellIndex, width),
+        step,
         cellIndex,
       });
     }

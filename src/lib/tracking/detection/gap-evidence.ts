@@ -9,7 +9,7 @@ import { COLOR_SAMPLE_DISTANCE_PX } from './line-segments';
 const SAMPLE_SPACING_PX = 6;
 
 /** Paper inside a gap suggests a faint edge, or another sheet underneath. */
-export const PAPER_EVIDENCE = 0.2;
+export const PAPER_EVIDENCE = 0.25;
 
 /** Bare desk inside a gap shows that the sheet does not reach there. */
 const DESK_EVIDENCE = -0.5;

@@ -19,12 +19,15 @@ export type LineCorner = {
 const MIN_ANGLE_SINE = 0.5;
 const MAX_DISTANCE_OUTSIDE_FRAME_PX = 50;
 
-/** Each line must show an edge at least this far from the corner, on the sheet's side of it. */
-const MIN_EDGE_REACH_PX = 10;
+/** Each line must show this much edge on the sheet's side of the corner. */
+const MIN_SUPPORT_PX = 7;
+
+/** Few sheets have a corner with more evidence against it, and dropping it saves much searching. */
+const MAX_PENALTY = 0.9;
 
 /** The desk varies more than the sheet, so the outer colour counts for less. */
 const INNER_MISMATCH_PENALTY = 0.4;
-const OUTER_MISMATCH_PENALTY = 0.22;
+const OUTER_MISMATCH_PENALTY = 0.16;
 
 /** A sheet's edges end at its corners, while those of tiles and grids continue past them. */
 const OVERSHOOT_PENALTY = 0.6;
@@ -67,18 +70,17 @@ function createCorner(
 ): LineCorner | null {
   const from = lines[fromIndex];
   const to = lines[toIndex];
-  const fromPosition = getCrossingPosition(from, to);
-  if (fromPosition - from.intervals[0].start < MIN_EDGE_REACH_PX) return null;
-  const toPosition = getCrossingPosition(to, from);
-  if (to.intervals[to.intervals.length - 1].end - toPosition < MIN_EDGE_REACH_PX) return null;
-  const point = getPointOnLine(from, fromPosition);
+  const incoming = createLinePosition(from, fromIndex, getCrossingPosition(from, to));
+  if (incoming.supportBefore < MIN_SUPPORT_PX) return null;
+  const outgoing = createLinePosition(to, toIndex, getCrossingPosition(to, from));
+  if (to.support - outgoing.supportBefore < MIN_SUPPORT_PX) return null;
+
+  const point = getPointOnLine(from, incoming.position);
   const distanceOutside = Math.max(-point.x, -point.y, point.x - width, point.y - height);
   if (distanceOutside > MAX_DISTANCE_OUTSIDE_FRAME_PX) return null;
 
-  const incoming = createLinePosition(from, fromIndex, fromPosition);
-  const outgoing = createLinePosition(to, toIndex, toPosition);
   const penalty = getMismatchPenalty(from, to) + getOvershootPenalty(incoming, outgoing);
-  return { point, incoming, outgoing, penalty };
+  return penalty > MAX_PENALTY ? null : { point, incoming, outgoing, penalty };
 }
 
 /** Takes each line in both directions, and returns all corners, grouped by `incoming.lineIndex`. */

@@ -1,6 +1,7 @@
 import { getDistance } from '@/lib/geometry/point';
 import type { Point } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
+import { selectEvenly } from '../collections';
 import { type EdgeColors, getColorDistance } from '../color-difference';
 import { getMeanColor } from '../log-color';
 import { fitLine, getPointOnLine, getPositionOnLine, type Line } from './line';
@@ -33,8 +34,7 @@ export function createLineSegment(points: Point[], frame: RgbaFrame): LineSegmen
   const start = getPointOnLine(line, getPositionOnLine(line, points[0]));
   const end = getPointOnLine(line, getPositionOnLine(line, points[points.length - 1]));
 
-  const stride = Math.ceil(points.length / MAX_COLOR_SAMPLE_COUNT);
-  const samplePoints = points.filter((_, index) => index % stride === 0);
+  const samplePoints = selectEvenly(points, MAX_COLOR_SAMPLE_COUNT);
   const sampleColor = (distance: number) =>
     getMeanColor(frame, samplePoints, {
       x: -line.directionY * distance,

@@ -1,5 +1,6 @@
+import { getSum, selectBest } from '../collections';
 import { type EdgeColors, getColorSimilarity } from '../color-difference';
-import { type EdgeInterval, type EdgeLine, getSupportBefore } from './edge-line';
+import type { EdgeInterval, EdgeLine } from './edge-line';
 import { CELL_SIZE_PX } from './edge-points';
 import { fitLine, getAngleSine, getDistanceToLine, getPositionOnLine, type Line } from './line';
 import type { LineSegment } from './line-segments';
@@ -96,27 +97,27 @@ function extractLine(segments: LineSegment[]): {
     }
   }
   const intervals = removeOverlaps(members.map((segment) => createInterval(segment, seed, line)));
+  const support = getSum(intervals, ({ start, end, weight }) => weight * (end - start));
   return {
-    edgeLine: { ...line, ...getAlignedColors(seed, line), contrast: seed.contrast, intervals },
+    edgeLine: {
+      ...line,
+      ...getAlignedColors(seed, line),
+      contrast: seed.contrast,
+      intervals,
+      support,
+    },
     otherSegments,
   };
 }
 
-function selectStrongest<Item>(
-  items: Item[],
-  getSupport: (item: Item) => number,
-  count: number,
-): Item[] {
-  return items
-    .map((item) => ({ item, support: getSupport(item) }))
-    .sort((first, second) => second.support - first.support)
-    .slice(0, count)
-    .map(({ item }) => item);
+/** Counts contrast, so that a short visible part of a side outranks the grain of the desk. */
+function getLineSalience(line: EdgeLine): number {
+  return line.support * Math.log1p(line.contrast);
 }
 
 /** Joins collinear segments, so that a side interrupted by a hand or a pen is one line. */
 export function mergeSegments(segments: LineSegment[]): EdgeLine[] {
-  let remaining = selectStrongest(segments, getSegmentSupport, MAX_SEGMENT_COUNT);
+  let remaining = selectBest(segments, getSegmentSupport, MAX_SEGMENT_COUNT);
   const lines: EdgeLine[] = [];
   while (remaining.length > 0 && lines.length < MAX_SEED_COUNT) {
     if (getSegmentSupport(remaining[0]) < MIN_SEED_SUPPORT_PX) break;
@@ -124,5 +125,5 @@ export function mergeSegments(segments: LineSegment[]): EdgeLine[] {
     lines.push(edgeLine);
     remaining = otherSegments;
   }
-  return selectStrongest(lines, (line) => getSupportBefore(line, Infinity), MAX_LINE_COUNT);
+  return selectBest(lines, getLineSalience, MAX_LINE_COUNT);
 }

@@ -1,13 +1,13 @@
 import { getSignedArea } from '@/lib/geometry/polygon';
 import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
-import { getMean, getSum } from '../statistics';
+import { getMean, getSum } from '../collections';
 import type { Candidate } from './candidate-quads';
 import { getGapEvidence, PAPER_EVIDENCE } from './gap-evidence';
 import { getPriorPenalty } from './sheet-prior';
 
 /** A clear sheet has a confidence of about 1, and one under a hand about 0.5. */
-const MIN_CONFIDENCE = 0.28;
+const MIN_CONFIDENCE = 0.32;
 
 const MIN_AREA_FRACTION = 0.045;
 const WEAKEST_SIDE_WEIGHT = 0.13;

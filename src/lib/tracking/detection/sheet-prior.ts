@@ -1,8 +1,8 @@
 import type { Quad, Size } from '@/models/geometry';
+import { getMean } from '../collections';
 import type { EdgeColors } from '../color-difference';
 import { getGrayLuma } from '../log-color';
 import { getSheetShape } from '../sheet-shape';
-import { getMean } from '../statistics';
 import type { Candidate } from './candidate-quads';
 
 /** A measure costs nothing up to `tolerance`, and `slope` for each unit beyond it. */

@@ -1,5 +1,5 @@
+import { findBest, getSum, selectEvenly } from '../collections';
 import { getColorSimilarity, interpolateColor } from '../color-difference';
-import { getSum } from '../statistics';
 import { type Outline, SCANLINES_PER_SIDE, STRONGEST_EDGE_MATCHER } from './measure-outline';
 import type { EdgeAppearance, EdgeMatcher } from './scanline';
 
@@ -17,7 +17,9 @@ const CLEAR_EDGE_STRENGTH = 30;
 const MISMATCH_WEIGHT = 0.05;
 
 /** A scanline's colours come from two pixels, so even a faint edge needs a tolerance for noise. */
-const MIN_TOLERANCE_CONTRAST = 50;
+const MIN_TOLERANCE_CONTRAST = 70;
+
+const MAX_TYPICAL_EDGE_CANDIDATE_COUNT = 8;
 
 function getMatchWeight(edge: EdgeAppearance, expected: EdgeAppearance): number {
   const contrast = Math.max(expected.strength, MIN_TOLERANCE_CONTRAST);
@@ -30,14 +32,24 @@ function getMatchWeight(edge: EdgeAppearance, expected: EdgeAppearance): number 
   return strengthRatio * Math.max(MISMATCH_WEIGHT, ((innerSimilarity + outerSimilarity) / 2) ** 2);
 }
 
-/** Returns the edge that best represents `edges`, favouring strong ones over noise under a hand. */
+function countMatches(expected: EdgeAppearance, edges: EdgeAppearance[]): number {
+  return getSum(edges, (edge) => getMatchWeight(edge, expected));
+}
+
+/** Returns one of `edges` that is like many of `allEdges`, and is strong enough not to be noise. */
 function findTypicalEdge(edges: EdgeAppearance[], allEdges: EdgeAppearance[]): EdgeAppearance {
-  const scores = edges.map(
-    (edge) =>
-      getSum(allEdges, (other) => getMatchWeight(other, edge)) *
-      STRONGEST_EDGE_MATCHER.getWeight(edge),
+  const candidates = selectEvenly(edges, MAX_TYPICAL_EDGE_CANDIDATE_COUNT);
+  return findBest(
+    candidates,
+    (edge) => countMatches(edge, allEdges) * STRONGEST_EDGE_MATCHER.getWeight(edge),
   );
-  return edges[scores.indexOf(Math.max(...scores))];
+}
+
+/** Returns the fraction of all scanlines whose edges look alike, as those of one sheet do. */
+export function getOutlineConsistency(outline: Outline): number {
+  const edges = outline.flat().map((sample) => sample.appearance);
+  if (edges.length === 0) return 0;
+  return countMatches(findTypicalEdge(edges, edges), edges) / (outline.length * SCANLINES_PER_SIDE);
 }
 
 /** Starts each scanline from its side's typical edge. `outline` must have at least one sample. */

@@ -1,22 +1,15 @@
 import { getDistance } from '@/lib/geometry/point';
 import { mapQuad } from '@/lib/geometry/quad';
-import type { Quad, Size } from '@/models/geometry';
-import { getSheetShape, type SheetShape, type TiltedSheetShape } from '../sheet-shape';
+import type { Quad } from '@/models/geometry';
 import { type Equation, solveLeastSquares } from './least-squares';
 import type { Outline } from './measure-outline';
 import type { EdgeSample } from './scan-side';
 
 /* The unknowns are the corners' displacements, in the order x0, y0, x1, y1, x2, y2, x3, y3. */
 const UNKNOWN_COUNT = 8;
-const UNIT_DISPLACEMENTS = Array.from({ length: UNKNOWN_COUNT }, (_, row) =>
+export const UNIT_DISPLACEMENTS = Array.from({ length: UNKNOWN_COUNT }, (_, row) =>
   Array.from({ length: UNKNOWN_COUNT }, (_, column) => (row === column ? 1 : 0)),
 );
-
-/** A 1% change of shape costs as much as one sample that is a pixel off. */
-const SHAPE_WEIGHT = 10000;
-
-/** Three sides cannot always tell a tilt from a movement, so a tilt change has a small cost. */
-const TILT_WEIGHT = 500;
 
 /** Keeps a corner where it is in any direction that nothing else determines. */
 const DAMPING_WEIGHT = 0.0005;
@@ -27,7 +20,7 @@ const DAMPING_EQUATIONS = UNIT_DISPLACEMENTS.map((coefficients) => ({
   weight: DAMPING_WEIGHT,
 }));
 
-function displaceCorners(corners: Quad, displacements: number[]): Quad {
+export function displaceCorners(corners: Quad, displacements: number[]): Quad {
   return mapQuad(corners, ({ x, y }, index) => ({
     x: x + displacements[2 * index],
     y: y + displacements[2 * index + 1],
@@ -78,29 +71,6 @@ function createSideEquations(corners: Quad, sideIndex: number, samples: EdgeSamp
       weight: weightSum,
     },
     { coefficients: createCoefficients(-1, 1), value: slope, weight: spread },
-  ];
-}
-
-/** Returns equations that hold the sheet to `shape`, linearised by one-pixel finite differences. */
-export function createShapeEquations(
-  corners: Quad,
-  shape: SheetShape,
-  frameSize: Size,
-): Equation[] {
-  const currentShape = getSheetShape(corners, frameSize);
-  const displacedShapes = UNIT_DISPLACEMENTS.map((displacements) =>
-    getSheetShape(displaceCorners(corners, displacements), frameSize),
-  );
-  const createEquation = (key: keyof TiltedSheetShape, change: number, weight: number) => ({
-    coefficients: displacedShapes.map((displacedShape) => displacedShape[key] - currentShape[key]),
-    value: change,
-    weight,
-  });
-  return [
-    createEquation('logAspect', shape.logAspect - currentShape.logAspect, SHAPE_WEIGHT),
-    createEquation('skew', shape.skew - currentShape.skew, SHAPE_WEIGHT),
-    createEquation('firstTilt', 0, TILT_WEIGHT),
-    createEquation('secondTilt', 0, TILT_WEIGHT),
   ];
 }
 

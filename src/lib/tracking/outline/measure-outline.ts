@@ -1,5 +1,6 @@
 import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
+import { getSum } from '../collections';
 import { type EdgeSample, scanSide } from './scan-side';
 import type { EdgeMatcher } from './scanline';
 import { findConsensus } from './side-consensus';
@@ -7,10 +8,10 @@ import { findConsensus } from './side-consensus';
 /** The inlier samples of each of the four sides. A side that was not found has none. */
 export type Outline = EdgeSample[][];
 
-export const SCANLINES_PER_SIDE = 20;
+export const SCANLINES_PER_SIDE = 24;
 
 /** A detected side is within this distance of the true edge. */
-export const NEARBY_RADIUS_PX = 3;
+const NEARBY_RADIUS_PX = 3;
 
 /** An edge of this strength is as likely to be noise as not. */
 const NOISE_STRENGTH = 10;
@@ -42,4 +43,13 @@ export function measureNearbyOutline(frame: RgbaFrame, corners: Quad): Outline {
     NEARBY_RADIUS_PX,
     corners.map(() => sideMatchers),
   );
+}
+
+export function countSides(outline: Outline): number {
+  return outline.filter((samples) => samples.length > 0).length;
+}
+
+/** Returns the weighted fraction of a side's scanlines that found its edge. */
+export function getSideSupport(samples: EdgeSample[]): number {
+  return getSum(samples, (sample) => sample.weight) / SCANLINES_PER_SIDE;
 }

@@ -43,7 +43,7 @@ export function findBestEdge(
     before = peak;
     peak = after;
     // Chroma has half weight, because cameras record it with more noise and less resolution.
-    after = lumaStep * lumaStep + ((blueStep * blueStep + redStep * redStep) >> 1);
+    after = lumaStep * lumaStep + ((blueStep * blueStep + redStep * redStep) >> 2);
     if (peak < minPeak || peak <= before || peak < after || index < COLOR_SAMPLE_DISTANCE) continue;
 
     const appearance = {

@@ -1,9 +1,0 @@
-export function getSum<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  let sum = 0;
-  for (let index = 0; index < items.length; index++) sum += getValue(items[index]);
-  return sum;
-}
-
-export function getMean<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return getSum(items, getValue) / items.length;
-}
