@@ -1,135 +1,20 @@
-import { type ReactNode, useRef } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { StyleSheet } from 'react-native-unistyles';
-import { useLayoutSize } from '@/hooks/use-layout-size';
-import { clampNumber, roundToDecimals } from '@/lib/geometry/number';
+import {
+  getSliderPercent,
+  SliderControl,
+  type SliderControlProps,
+  SliderFill,
+  SliderThumb,
+} from './slider-control';
 
-const THUMB_SIZE = 24;
-/** A drag must start sideways by this many points, so that a vertical one scrolls the screen. */
-const DRAG_THRESHOLD = 4;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-type SliderProps = {
-  accessibilityLabel: string;
-  /** The value as a screen reader speaks it. */
-  valueText: string;
-  /** `undefined` shows no thumb. */
-  value: number | undefined;
-  minimum: number;
-  maximum: number;
-  step: number;
-  /** The change per screen reader action. Defaults to `step`. */
-  accessibilityStep?: number;
-  onChange(value: number): void;
-  /** Called once with the final value of each drag, tap or screen reader action. */
-  onChangeEnd?(value: number): void;
-  /** Marks drawn over the track, which they can position by percentage. */
-  children?: ReactNode;
-};
-
-export function Slider({
-  accessibilityLabel,
-  valueText,
-  value,
-  minimum,
-  maximum,
-  step,
-  accessibilityStep = step,
-  onChange,
-  onChangeEnd,
-  children,
-}: SliderProps) {
-  const { size, onLayout } = useLayoutSize();
-  const dragValue = useRef(minimum);
-  const fraction = value === undefined ? 0 : (value - minimum) / (maximum - minimum);
-  const position = `${clampNumber(fraction, 0, 1) * 100}%` as const;
-
-  function snapValue(exactValue: number): number {
-    const steppedValue = minimum + Math.round((exactValue - minimum) / step) * step;
-    return clampNumber(roundToDecimals(steppedValue, 6), minimum, maximum);
-  }
-
-  function getTouchValue(x: number): number {
-    const touchFraction = (x - THUMB_SIZE / 2) / (size.width - THUMB_SIZE);
-    return snapValue(minimum + touchFraction * (maximum - minimum));
-  }
-
-  function handleDrag({ x }: { x: number }): void {
-    dragValue.current = getTouchValue(x);
-    onChange(dragValue.current);
-  }
-
-  function commitValue(finalValue: number): void {
-    onChange(finalValue);
-    onChangeEnd?.(finalValue);
-  }
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const change = nativeEvent.actionName === 'increment' ? accessibilityStep : -accessibilityStep;
-    commitValue(value === undefined ? minimum : snapValue(value + change));
-  }
-
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(handleDrag)
-    .onUpdate(handleDrag)
-    .onEnd(() => onChangeEnd?.(dragValue.current));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(THUMB_SIZE / 2)
-    .onStart(({ x }) => commitValue(getTouchValue(x)));
+/** Shows no thumb while `value` is `undefined`. `children` lie between the fill and the thumb. */
+export function Slider({ children, ...controlProps }: SliderControlProps) {
+  const position = `${getSliderPercent(controlProps)}%` as const;
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={accessibilityLabel}
-        // Android accepts only integers in an accessibility range.
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(clampNumber(fraction, 0, 1) * 100)}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        onLayout={onLayout}
-        style={styles.slider}
-      >
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: position }]} />
-          {children}
-          {value !== undefined && <View style={[styles.thumb, { left: position }]} />}
-        </View>
-      </View>
-    </GestureDetector>
+    <SliderControl {...controlProps}>
+      <SliderFill position={position} />
+      {children}
+      {controlProps.value !== undefined && <SliderThumb position={position} />}
+    </SliderControl>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  slider: {
-    height: theme.sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: THUMB_SIZE / 2,
-  },
-  track: {
-    height: 4,
-    justifyContent: 'center',
-    borderRadius: theme.radii.full,
-    backgroundColor: theme.colors.border,
-    pointerEvents: 'none',
-  },
-  fill: { height: '100%', borderRadius: theme.radii.full, backgroundColor: theme.colors.accent },
-  thumb: {
-    position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginLeft: -THUMB_SIZE / 2,
-    borderRadius: theme.radii.full,
-    borderWidth: 1,
-    borderColor: theme.colors.outline,
-    backgroundColor: theme.colors.thumb,
-    boxShadow: `0 1px 5px ${theme.colors.backdrop}`,
-  },
-}));
