@@ -1,57 +1,39 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/icon';
-import { ListRow } from '@/components/list-row';
-import { RowGroup } from '@/components/row-group';
-import { Sheet } from '@/components/sheet';
-import { useDateFormat } from '@/hooks/use-date-format';
-import { useEntryLabels } from '@/hooks/use-entry-labels';
-import type { Layer } from '@/models/layer';
+import { LayerPickerSheet } from '@/components/layer-picker-sheet';
+import type { NumberedLayer } from '@/lib/numbered-layers';
 import { ActionButton } from './action-button';
 
 type LayerActionProps = {
   icon: IconName;
   label: string;
   sheetTitle: string;
-  /** The layers that the action applies to, from the bottom of the stack up. */
-  options: readonly { layer: Layer; layerNumber: number }[];
+  /** Returns the layers that the action applies to, of which there must be at least one. */
+  getOptions(): readonly NumberedLayer[];
   onSelect(layerId: string): void;
 };
 
-/** An action on one layer. It asks which when there are several, and is absent when there is none. */
-export function LayerAction({ icon, label, sheetTitle, options, onSelect }: LayerActionProps) {
-  const { t } = useTranslation();
-  const { formatRecordDate } = useDateFormat();
-  const { getFeelingLabel } = useEntryLabels();
+/** An action on one layer. It asks which, when there are several. */
+export function LayerAction({ icon, label, sheetTitle, getOptions, onSelect }: LayerActionProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [firstOption] = options;
-  if (!firstOption) return null;
 
-  function selectLayer(layer: Layer): void {
-    setIsSheetOpen(false);
-    onSelect(layer.id);
+  function handlePress(): void {
+    const options = getOptions();
+    if (options.length === 1) onSelect(options[0].layer.id);
+    else setIsSheetOpen(true);
   }
 
   return (
     <>
-      <ActionButton
-        icon={icon}
-        label={label}
-        onPress={() => (options.length > 1 ? setIsSheetOpen(true) : selectLayer(firstOption.layer))}
-      />
-      <Sheet isOpen={isSheetOpen} title={sheetTitle} onClose={() => setIsSheetOpen(false)}>
-        <RowGroup>
-          {[...options].reverse().map(({ layer, layerNumber }) => (
-            <ListRow
-              key={layer.id}
-              label={t('entry.layerNumber', { number: layerNumber })}
-              value={formatRecordDate(layer)}
-              description={layer.feelingsBefore.map(getFeelingLabel).join(', ')}
-              onPress={() => selectLayer(layer)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <ActionButton icon={icon} label={label} onPress={handlePress} />
+      {isSheetOpen && (
+        <LayerPickerSheet
+          title={sheetTitle}
+          options={getOptions()}
+          onSelect={onSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

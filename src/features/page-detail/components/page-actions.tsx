@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { type NumberedLayer, numberCompleteLayers } from '@/lib/numbered-layers';
 import type { Layer } from '@/models/layer';
 import { useJournalStore } from '@/store/stores';
 import { ActionButton } from './action-button';
@@ -11,21 +12,25 @@ export function PageActions({ pageId, layers }: { pageId: string; layers: readon
   const { t } = useTranslation();
   const navigation = useNavigation();
   const readEvents = useJournalStore((state) => state.readEvents);
-  const completeLayers = layers
-    .map((layer, index) => ({ layer, layerNumber: index + 1 }))
-    .filter(({ layer }) => layer.status === 'complete');
+  const completeLayers = numberCompleteLayers(layers);
   if (completeLayers.length === 0) return null;
+
+  /** False for a layer that was saved without drawing. It parses the log, so call it sparingly. */
+  function hasEvents({ layer }: NumberedLayer): boolean {
+    return Boolean(readEvents(layer.id)?.length);
+  }
 
   return (
     <View style={styles.row}>
-      <LayerAction
-        icon="play-outline"
-        label={t('pageDetail.actions.replay')}
-        sheetTitle={t('pageDetail.selectLayer.replay')}
-        // A layer that was saved without drawing has no events.
-        options={completeLayers.filter(({ layer }) => readEvents(layer.id)?.length)}
-        onSelect={(layerId) => navigation.navigate('Replay', { layerId })}
-      />
+      {completeLayers.some(hasEvents) && (
+        <LayerAction
+          icon="play-outline"
+          label={t('pageDetail.actions.replay')}
+          sheetTitle={t('pageDetail.selectLayer.replay')}
+          getOptions={() => completeLayers.filter(hasEvents)}
+          onSelect={(layerId) => navigation.navigate('Replay', { layerId })}
+        />
+      )}
       <ActionButton
         icon="git-compare-outline"
         label={t('pageDetail.actions.compare')}
@@ -40,7 +45,7 @@ export function PageActions({ pageId, layers }: { pageId: string; layers: readon
         icon="create-outline"
         label={t('pageDetail.actions.edit')}
         sheetTitle={t('pageDetail.selectLayer.edit')}
-        options={completeLayers}
+        getOptions={() => completeLayers}
         onSelect={(layerId) => navigation.navigate('EditLayer', { layerId })}
       />
     </View>
