@@ -7,10 +7,8 @@ import { ScreenLayout } from '@/components/screen-layout';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { usePageRecords } from '@/hooks/use-page-records';
 import type { RootStackScreenProps } from '@/navigation/types';
-import { LayerList } from './components/layer-list';
-import { PageActions } from './components/page-actions';
+import { PageContent } from './components/page-content';
 import { PageMenu } from './components/page-menu';
-import { PageOverview } from './components/page-overview';
 
 export function PageDetailScreen({ navigation, route }: RootStackScreenProps<'PageDetail'>) {
   const { pageId } = route.params;
@@ -39,11 +37,12 @@ export function PageDetailScreen({ navigation, route }: RootStackScreenProps<'Pa
       }
     >
       {page ? (
-        <>
-          <PageOverview page={page} layers={previewLayers} />
-          <PageActions pageId={pageId} layers={layers} />
-          <LayerList layers={layers} storedLayerCount={storedLayerCount} />
-        </>
+        <PageContent
+          page={page}
+          layers={layers}
+          previewLayers={previewLayers}
+          storedLayerCount={storedLayerCount}
+        />
       ) : (
         <EmptyState
           title={t('journal.unreadablePage.title')}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -7,17 +8,19 @@ import { SwatchRow } from '@/components/swatch-row';
 import { Typography } from '@/components/typography';
 import { useEntryLabels } from '@/hooks/use-entry-labels';
 import { formatDurationText } from '@/i18n/duration-text';
-import type { Layer } from '@/models/layer';
 import { DeleteLayerButton } from './delete-layer-button';
 import { LayerCardHeader } from './layer-card-header';
 import { LayerFeelings } from './layer-feelings';
+import { LayerOpacitySlider, type LayerOpacitySliderProps } from './layer-opacity-slider';
+import { LayerVisibilityButton } from './layer-visibility-button';
 
 /** The details move below the swatches when less than this width, in points, is left. */
 const MIN_DETAIL_TEXT_WIDTH = 180;
 
-type LayerCardProps = { layer: Layer; layerNumber: number; isOnlyLayer: boolean };
+type LayerCardProps = LayerOpacitySliderProps & { isOnlyLayer: boolean };
 
-export function LayerCard({ layer, layerNumber, isOnlyLayer }: LayerCardProps) {
+export const LayerCard = memo(function LayerCard({ isOnlyLayer, ...sliderProps }: LayerCardProps) {
+  const { layer, layerNumber } = sliderProps;
   const { t } = useTranslation();
   const { getMaterialLabel } = useEntryLabels();
   const { note, reflection, durationSec, shift, colors, tags } = layer;
@@ -32,6 +35,7 @@ export function LayerCard({ layer, layerNumber, isOnlyLayer }: LayerCardProps) {
   return (
     <Card>
       <LayerCardHeader layer={layer} layerNumber={layerNumber}>
+        <LayerVisibilityButton layer={layer} layerNumber={layerNumber} />
         <DeleteLayerButton layer={layer} layerNumber={layerNumber} isOnlyLayer={isOnlyLayer} />
       </LayerCardHeader>
       <LayerFeelings layer={layer} />
@@ -50,9 +54,18 @@ export function LayerCard({ layer, layerNumber, isOnlyLayer }: LayerCardProps) {
         </Typography>
       </View>
       {tags.length > 0 && <OutlinedLabels labels={tags.map((tag) => `#${tag}`)} />}
+      {layer.isVisible ? (
+        <LayerOpacitySlider {...sliderProps} />
+      ) : (
+        <View style={styles.hiddenNotice}>
+          <Typography variant="label" color="textSecondary">
+            {t('pageDetail.hidden')}
+          </Typography>
+        </View>
+      )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   detailRow: {
@@ -62,5 +75,6 @@ const styles = StyleSheet.create((theme) => ({
     columnGap: theme.spacing[3],
     rowGap: theme.spacing[1],
   },
+  hiddenNotice: { justifyContent: 'center', minHeight: theme.sizes.touchTarget },
   detailText: { flexGrow: 1, flexBasis: MIN_DETAIL_TEXT_WIDTH },
 }));

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/banner';
+import { getStackOpacity } from '@/components/page-preview/stack-opacity';
 import type { Layer } from '@/models/layer';
 import { DraftCard } from './draft-card';
 import { LayerCard } from './layer-card';
@@ -9,11 +10,14 @@ import { LayerCard } from './layer-card';
 type LayerListProps = {
   /** The readable layers, from the bottom of the stack up. */
   layers: readonly Layer[];
+  /** The layers in the page's picture. */
+  previewLayers: readonly Layer[];
   storedLayerCount: number;
+  onPreview(layer: Layer | null): void;
 };
 
 /** Shows a card for each layer, the top of the stack first. */
-export function LayerList({ layers, storedLayerCount }: LayerListProps) {
+export function LayerList({ layers, previewLayers, storedLayerCount, onPreview }: LayerListProps) {
   const { t } = useTranslation();
   const unreadableLayerCount = storedLayerCount - layers.length;
   const cards = layers.map((layer, index) =>
@@ -25,6 +29,8 @@ export function LayerList({ layers, storedLayerCount }: LayerListProps) {
         layer={layer}
         layerNumber={index + 1}
         isOnlyLayer={storedLayerCount === 1}
+        opacity={getStackOpacity(layer, previewLayers)}
+        onPreview={onPreview}
       />
     ),
   );
