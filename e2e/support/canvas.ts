@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { tapControl, tapSlider } from './test';
 
-/** Goes from any tab to the Canvas of a new entry. `mode` is 'Live' or 'Static'. */
+/** Goes from any tab to the Canvas of a new entry. `mode` is 'Static', or 'Live' on its first use. */
 export async function startDrawing(page, mode) {
   await tapControl(page, 'New', 'tab');
   await tapControl(page, 'Anxious', 'checkbox');
@@ -9,6 +9,7 @@ export async function startDrawing(page, mode) {
   await tapControl(page, 'Continue');
   await tapControl(page, mode, 'radio');
   await tapControl(page, 'Start drawing');
+  if (mode === 'Live') await tapControl(page, 'Got it');
   await expect(page.getByTestId('guide-path').last()).toBeVisible();
 }
 

@@ -54,6 +54,7 @@ it('starts Live on return from allowing the camera in the system settings', asyn
   camera.setPermission('granted');
   act(() => appState.setStatus('active'));
   await advanceTime();
+  await pressControl('Got it');
 
   expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
 });

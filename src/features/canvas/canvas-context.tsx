@@ -1,36 +1,24 @@
 import { createContext, type PropsWithChildren, use, useState } from 'react';
 import { useStore } from 'zustand';
-import type { Draft } from '@/models/records';
 import { useServices } from '@/services/services';
 import { useStores } from '@/store/stores';
-import { createLiveStore, type LiveState, type LiveStore } from './live/live-store';
-import { createSessionStore, type SessionState, type SessionStore } from './session/session-store';
-import { createStageStore, type StageState, type StageStore } from './stage/stage-store';
-
-type Canvas = {
-  /** The draft when the Canvas mounted. Its ids, page and geometry do not change afterwards. */
-  initialDraft: Draft;
-  sessionStore: SessionStore;
-  stageStore: StageStore;
-  liveStore: LiveStore;
-};
+import type { AlignmentState } from './alignment/alignment-store';
+import type { ControlsState } from './controls/controls-store';
+import { type Canvas, createCanvas } from './create-canvas';
+import type { LiveState } from './live/live-store';
+import type { SessionState } from './session/session-store';
+import type { StageState } from './stage/stage-store';
 
 export const CanvasContext = createContext<Canvas | null>(null);
 
 export function CanvasProvider({ layerId, children }: PropsWithChildren<{ layerId: string }>) {
   const { clock } = useServices();
-  const { draftStore } = useStores();
+  const stores = useStores();
 
-  const [canvas] = useState((): Canvas => {
-    const { openDrafts, updateDraft } = draftStore.getState();
-    const initialDraft = openDrafts[layerId];
-    if (!initialDraft) throw new Error(`layerId ${layerId} is not an open draft`);
-    return {
-      initialDraft,
-      sessionStore: createSessionStore(initialDraft, clock, updateDraft),
-      stageStore: createStageStore(),
-      liveStore: createLiveStore(initialDraft),
-    };
+  const [canvas] = useState(() => {
+    const draft = stores.draftStore.getState().openDrafts[layerId];
+    if (!draft) throw new Error(`layerId ${layerId} is not an open draft`);
+    return createCanvas(draft, clock, stores);
   });
 
   return <CanvasContext value={canvas}>{children}</CanvasContext>;
@@ -47,7 +35,7 @@ export function useSessionStore<Value>(selector: (state: SessionState) => Value)
   return useStore(useCanvas().sessionStore, selector);
 }
 
-/** Do not select `sheetCorners`, which changes with each pose. */
+/** `sheetCorners` changes with each pose: follow it with `useProjectedValue` while the user draws. */
 export function useStageStore<Value>(selector: (state: StageState) => Value): Value {
   return useStore(useCanvas().stageStore, selector);
 }
@@ -55,4 +43,12 @@ export function useStageStore<Value>(selector: (state: StageState) => Value): Va
 /** Do not select `sheetCorners`, which changes with each pose. */
 export function useLiveStore<Value>(selector: (state: LiveState) => Value): Value {
   return useStore(useCanvas().liveStore, selector);
+}
+
+export function useControlsStore<Value>(selector: (state: ControlsState) => Value): Value {
+  return useStore(useCanvas().controlsStore, selector);
+}
+
+export function useAlignmentStore<Value>(selector: (state: AlignmentState) => Value): Value {
+  return useStore(useCanvas().alignmentStore, selector);
 }

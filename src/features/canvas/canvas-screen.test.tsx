@@ -12,6 +12,7 @@ import {
   performGesture,
   resumeCanvas,
   setAppStatus,
+  skipCameraSetup,
 } from '../../../test/canvas-steps';
 import { failMethod, readJournal, storeLayerFixture } from '../../../test/fixtures';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
@@ -213,6 +214,7 @@ describe('rendering', () => {
     const services = createTestServices();
     const onRender = jest.fn();
     storeLayerFixture(services, { draftStep: 'canvas', mode: 'live' });
+    skipCameraSetup(services);
     render(
       <Profiler id="app" onRender={onRender}>
         <App services={services} />

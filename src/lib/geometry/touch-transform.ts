@@ -13,6 +13,8 @@ type ScaleRange = { minimum: number; maximum: number };
 /** The object that a drag, pinch and twist act on. */
 export type TransformTarget = {
   scaleRange: ScaleRange;
+  /** Whether a twist is ignored. */
+  isRotationLocked?: boolean;
   /** Maps a touch to the coordinates that the transform is expressed in. */
   mapTouch(touch: Point): Point;
   getTransform(): Transform;
@@ -24,17 +26,22 @@ export type TransformTarget = {
 type GestureOrigin = { touches: readonly Touch[]; points: Point[]; transform: Transform };
 
 /** Returns the transform that keeps the content of `origin.points` under `points`. */
-function getGestureTransform(origin: GestureOrigin, points: Point[], range: ScaleRange): Transform {
+function getGestureTransform(
+  origin: GestureOrigin,
+  points: Point[],
+  { scaleRange: range, isRotationLocked }: TransformTarget,
+): Transform {
   const { transform } = origin;
   const change = fitTransform(origin.points, points);
   const scale = clampNumber(transform.scale * change.scale, range.minimum, range.maximum);
+  const rotation = isRotationLocked ? 0 : change.rotation;
   const originPivot = getCentroid(origin.points);
   const pivot = getCentroid(points);
   const center = applyTransform(
-    { tx: pivot.x, ty: pivot.y, scale: scale / transform.scale, rotation: change.rotation },
+    { tx: pivot.x, ty: pivot.y, scale: scale / transform.scale, rotation },
     { x: transform.tx - originPivot.x, y: transform.ty - originPivot.y },
   );
-  return { tx: center.x, ty: center.y, scale, rotation: transform.rotation + change.rotation };
+  return { tx: center.x, ty: center.y, scale, rotation: transform.rotation + rotation };
 }
 
 function haveSameIds(first: readonly Touch[], second: readonly Touch[]): boolean {
@@ -67,7 +74,7 @@ export function createTouchTransformer(target: TransformTarget) {
     if (!hasStarted) return;
 
     const points = touches.map((touch) => target.mapTouch(touch));
-    target.onChange(getGestureTransform(origin, points, target.scaleRange));
+    target.onChange(getGestureTransform(origin, points, target));
   }
 
   function endGesture(): void {

@@ -13,3 +13,13 @@ export function applyTransform(transform: Transform, point: Point): Point {
 export function applyGuideTransform(transform: GuideTransform, point: Point): Point {
   return applyTransform(transform, transform.mirrored ? { x: -point.x, y: point.y } : point);
 }
+
+export function invertTransform(transform: Transform): Transform {
+  const scale = 1 / transform.scale;
+  const rotation = -transform.rotation;
+  const { x, y } = applyTransform(
+    { tx: 0, ty: 0, scale, rotation },
+    { x: transform.tx, y: transform.ty },
+  );
+  return { tx: -x, ty: -y, scale, rotation };
+}

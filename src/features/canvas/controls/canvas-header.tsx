@@ -7,7 +7,7 @@ import { IconButton } from '@/components/icon-button';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useEntryNavigation } from '@/hooks/use-entry-navigation';
 import { SIZES } from '@/styles/tokens';
-import { useCanvas, useSessionStore } from '../canvas-context';
+import { useCanvas, useControlsStore, useSessionStore } from '../canvas-context';
 import { TrackingStatusChip } from '../live/tracking-status-chip';
 
 export function CanvasHeader() {
@@ -15,6 +15,7 @@ export function CanvasHeader() {
   const navigation = useNavigation();
   const { exitEntry } = useEntryNavigation();
   const { layer } = useCanvas().initialDraft;
+  const isFolded = useControlsStore((state) => state.panel === 'folded');
   const isPaused = useSessionStore((state) => state.isPaused);
   const togglePaused = useSessionStore((state) => state.togglePaused);
   const saveDraft = useSessionStore((state) => state.saveDraft);
@@ -31,6 +32,14 @@ export function CanvasHeader() {
   }
 
   useAndroidBack(useIsFocused(), closeCanvas);
+
+  if (isFolded) {
+    return (
+      <View style={[styles.header, styles.foldedHeader]}>
+        <TrackingStatusChip />
+      </View>
+    );
+  }
 
   return (
     <View style={styles.header}>
@@ -64,6 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing[2],
     paddingBottom: theme.spacing[2],
   },
+  foldedHeader: { justifyContent: 'center' },
   status: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   doneButton: { minWidth: '24%', marginLeft: 6 },
 }));

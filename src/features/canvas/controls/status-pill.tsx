@@ -3,13 +3,27 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconName } from '@/components/icon';
 import { Typography } from '@/components/typography';
 
-type StatusPillProps = { icon: IconName; label: string; accessibilityLabel?: string };
+type StatusPillProps = {
+  icon: IconName;
+  label: string;
+  accessibilityLabel?: string;
+  isMultiline?: boolean;
+};
 
-export function StatusPill({ icon, label, accessibilityLabel = label }: StatusPillProps) {
+export function StatusPill({
+  icon,
+  label,
+  accessibilityLabel = label,
+  isMultiline = false,
+}: StatusPillProps) {
   return (
     <View accessible role="status" aria-label={accessibilityLabel} style={styles.pill}>
       <Icon name={icon} size={16} color="accentText" />
-      <Typography variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+      <Typography
+        variant="caption"
+        numberOfLines={isMultiline ? undefined : 1}
+        adjustsFontSizeToFit={!isMultiline}
+      >
         {label}
       </Typography>
     </View>
@@ -24,7 +38,8 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: '100%',
     minHeight: theme.spacing[10],
     paddingHorizontal: theme.spacing[3],
-    borderRadius: theme.radii.full,
+    paddingVertical: theme.spacing[1],
+    borderRadius: theme.radii.large,
     borderWidth: 1,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.background,

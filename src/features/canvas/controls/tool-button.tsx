@@ -12,6 +12,8 @@ type ToolButtonProps = {
   accessibilityLabel?: string;
   /** Makes the button a switch. */
   isChecked?: boolean;
+  /** Defaults to `isChecked`. */
+  isAccented?: boolean;
   isDisabled?: boolean;
 };
 
@@ -21,9 +23,10 @@ export function ToolButton({
   onPress,
   accessibilityLabel = label,
   isChecked,
+  isAccented = isChecked,
   isDisabled = false,
 }: ToolButtonProps) {
-  const color = isChecked ? 'accentText' : 'textPrimary';
+  const color = isAccented ? 'accentText' : 'textPrimary';
 
   return (
     <SpringPressable

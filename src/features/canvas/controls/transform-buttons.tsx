@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/icon';
+import { useControlsStore } from '../canvas-context';
 import type { TransformStep } from '../stage/guide-transform';
 import { ToolButton, ToolRow } from './tool-button';
 
@@ -20,12 +21,12 @@ const SCALE_AND_ROTATE_BUTTON_NAMES = ['smaller', 'larger', 'turnLeft', 'turnRig
 type TransformButtonsProps = {
   onStep(step: TransformStep): void;
   onReset(): void;
-  onClose(): void;
 };
 
 /** Two rows with a button for each direction of a drag, pinch and twist. */
-export function TransformButtons({ onStep, onReset, onClose }: TransformButtonsProps) {
+export function TransformButtons({ onStep, onReset }: TransformButtonsProps) {
   const { t } = useTranslation();
+  const closePanel = useControlsStore((state) => state.closePanel);
 
   const renderStepButton = (name: keyof typeof STEP_BUTTONS) => (
     <ToolButton
@@ -54,7 +55,8 @@ export function TransformButtons({ onStep, onReset, onClose }: TransformButtonsP
           icon="checkmark-circle"
           label={t('canvas.position.labels.close')}
           accessibilityLabel={t('canvas.position.actions.close')}
-          onPress={onClose}
+          isAccented
+          onPress={closePanel}
         />
       </ToolRow>
     </>

@@ -37,7 +37,9 @@ function formatCornerMarks(paperQuad: Quad, projectPoint: PointProjection): stri
 /** Shows where the page lies in the camera frame. The marks fade while the pose is only held. */
 export function CornerMarks() {
   const { paperAspect } = useCanvas().initialDraft.page;
-  const opacity = useLiveStore((state) => (state.status === 'tracking' ? 1 : HELD_POSE_OPACITY));
+  const opacity = useLiveStore(({ status, hasManualCorners }) =>
+    status === 'tracking' || hasManualCorners ? 1 : HELD_POSE_OPACITY,
+  );
 
   const projectMarks = useCallback(
     (projectPoint: PointProjection) => formatCornerMarks(getPaperQuad(paperAspect), projectPoint),

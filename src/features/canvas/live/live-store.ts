@@ -4,7 +4,9 @@ import type { Quad } from '@/models/geometry';
 import type { Draft } from '@/models/records';
 import type { TrackingStatus } from '@/models/tracking';
 import type { PoseListener } from '@/services/camera/camera';
-import { getDefaultSheetCorners, orientSheetCorners } from './sheet-orientation';
+import type { SessionState } from '../session/session-store';
+import { clampZoom, type FrameZoom, IDENTITY_ZOOM, rescaleZoom } from './frame-zoom';
+import { getDefaultSheetCorners, orientSheetCorners, turnSheetCorners } from './sheet-orientation';
 
 /** A fraction of the frame, less than a pixel on a phone. A smaller movement is not redrawn. */
 const MIN_CORNER_MOVEMENT = 0.0005;
@@ -14,44 +16,98 @@ export type LiveState = {
   status: TrackingStatus | null;
   /** Fractions of the camera frame, clockwise from the page's top left corner. */
   sheetCorners: Quad;
+  /** Whether the user has set `sheetCorners`, so that no pose moves them. */
+  hasManualCorners: boolean;
   /** Whether a sheet has been tracked since the camera started or last lost it. */
   isSheetFound: boolean;
+  /** Increases when the tracker must discard its pose. */
+  redetectionCount: number;
+  zoom: FrameZoom;
+  isTorchEnabled: boolean;
+  isFocusLocked: boolean;
   isStaticOfferDismissed: boolean;
+
   /** Only a 'tracking' pose moves `sheetCorners`; the other statuses hold the last one. */
   applyPose: PoseListener;
   clearStatus(): void;
+  /** Called on each frame of a drag, and does not save; call `saveManualCorners` at its end. */
+  setManualCorners(corners: Quad): void;
+  saveManualCorners(): void;
+  /** Discards manual corners and the tracker's pose. The guide stays until a sheet is found. */
+  redetectSheet(): void;
+  turnSheet(): void;
+  setZoom(zoom: FrameZoom): void;
+  setZoomScale(scale: number): void;
+  resetZoom(): void;
+  toggleTorch(): void;
+  toggleFocusLock(): void;
   dismissStaticOffer(): void;
 };
 
 export type LiveStore = ReturnType<typeof createLiveStore>;
 
-export function createLiveStore({ page }: Draft) {
-  return createStore<LiveState>()((set, get) => {
-    function getNextCorners(trackedCorners: Quad): Quad {
-      const { sheetCorners, isSheetFound } = get();
-      const corners = isSheetFound
-        ? matchCornerOrder(trackedCorners, sheetCorners)
-        : orientSheetCorners(trackedCorners, sheetCorners, page.paperAspect);
-      const hasMoved = getMaxCornerDistance(corners, sheetCorners) >= MIN_CORNER_MOVEMENT;
-      return hasMoved ? corners : sheetCorners;
-    }
+/** Returns the status to show, which is not the tracker's while the corners are manual. */
+export function selectSheetStatus({ status, hasManualCorners }: LiveState) {
+  return hasManualCorners ? 'manual' : status;
+}
 
-    return {
-      status: null,
-      sheetCorners: getDefaultSheetCorners(page.paperAspect),
-      isSheetFound: false,
-      isStaticOfferDismissed: false,
+function getNextCorners(state: LiveState, trackedCorners: Quad, paperAspect: number): Quad {
+  const { sheetCorners, isSheetFound } = state;
+  const corners = isSheetFound
+    ? matchCornerOrder(trackedCorners, sheetCorners)
+    : orientSheetCorners(trackedCorners, sheetCorners, paperAspect);
+  const hasMoved = getMaxCornerDistance(corners, sheetCorners) >= MIN_CORNER_MOVEMENT;
+  return hasMoved ? corners : sheetCorners;
+}
 
-      applyPose(corners, status) {
-        if (corners && status === 'tracking') {
-          set({ status, sheetCorners: getNextCorners(corners), isSheetFound: true });
-        } else {
-          set({ status, isSheetFound: get().isSheetFound && status !== 'lost' });
-        }
-      },
+export function createLiveStore({ page, layer }: Draft, saveDraft: SessionState['saveDraft']) {
+  return createStore<LiveState>()((set, get) => ({
+    status: null,
+    sheetCorners: layer.manualCorners ?? getDefaultSheetCorners(page.paperAspect),
+    hasManualCorners: layer.manualCorners !== undefined,
+    isSheetFound: false,
+    redetectionCount: 0,
+    zoom: IDENTITY_ZOOM,
+    isTorchEnabled: false,
+    isFocusLocked: false,
+    isStaticOfferDismissed: layer.manualCorners !== undefined,
 
-      clearStatus: () => set({ status: null, isSheetFound: false }),
-      dismissStaticOffer: () => set({ isStaticOfferDismissed: true }),
-    };
-  });
+    applyPose(corners, status) {
+      if (corners && status === 'tracking' && !get().hasManualCorners) {
+        const sheetCorners = getNextCorners(get(), corners, page.paperAspect);
+        set({ status, sheetCorners, isSheetFound: true });
+      } else {
+        set({ status, isSheetFound: get().isSheetFound && status !== 'lost' });
+      }
+    },
+
+    clearStatus: () => set({ status: null, isSheetFound: false }),
+
+    setManualCorners(sheetCorners) {
+      set({ sheetCorners, hasManualCorners: true, isStaticOfferDismissed: true });
+    },
+
+    saveManualCorners() {
+      const { sheetCorners, hasManualCorners } = get();
+      saveDraft({ manualCorners: hasManualCorners ? sheetCorners : undefined });
+    },
+
+    redetectSheet() {
+      const redetectionCount = get().redetectionCount + 1;
+      set({ hasManualCorners: false, isSheetFound: false, redetectionCount });
+      get().saveManualCorners();
+    },
+
+    turnSheet() {
+      set({ sheetCorners: turnSheetCorners(get().sheetCorners, page.paperAspect) });
+      get().saveManualCorners();
+    },
+
+    setZoom: (zoom) => set({ zoom: clampZoom(zoom) }),
+    setZoomScale: (scale) => get().setZoom(rescaleZoom(get().zoom, scale)),
+    resetZoom: () => set({ zoom: IDENTITY_ZOOM }),
+    toggleTorch: () => set({ isTorchEnabled: !get().isTorchEnabled }),
+    toggleFocusLock: () => set({ isFocusLocked: !get().isFocusLocked }),
+    dismissStaticOffer: () => set({ isStaticOfferDismissed: true }),
+  }));
 }

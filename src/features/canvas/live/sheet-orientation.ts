@@ -50,3 +50,9 @@ export function orientSheetCorners(corners: Quad, reference: Quad, paperAspect: 
     getMaxCornerDistance(anticlockwiseOrder, reference);
   return isClockwiseNearer ? clockwiseOrder : anticlockwiseOrder;
 }
+
+/** Turns the page clockwise: by a quarter turn where it then fits the sheet, or by a half turn. */
+export function turnSheetCorners(corners: Quad, paperAspect: number): Quad {
+  const quarterTurn = turnCorners(corners, 1);
+  return isPageAcrossSheet(quarterTurn, paperAspect) ? turnCorners(corners, 2) : quarterTurn;
+}

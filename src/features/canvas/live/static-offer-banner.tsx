@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { useLiveStore, useSessionStore } from '../canvas-context';
+import { useControlsStore, useLiveStore, useSessionStore } from '../canvas-context';
 
 const LOST_TIMEOUT_MS = 3000;
 
@@ -15,6 +15,8 @@ export function StaticOfferBanner() {
   const isLost = useLiveStore((state) => state.status === 'lost');
   const isDismissed = useLiveStore((state) => state.isStaticOfferDismissed);
   const dismissStaticOffer = useLiveStore((state) => state.dismissStaticOffer);
+  const panel = useControlsStore((state) => state.panel);
+  const openPanel = useControlsStore((state) => state.openPanel);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useEffect(() => {
@@ -26,7 +28,8 @@ export function StaticOfferBanner() {
     };
   }, [isLost]);
 
-  if (!hasTimedOut || isDismissed) return null;
+  // Folded controls ignore touches, and the banner would cover the handles of other panels.
+  if (!hasTimedOut || isDismissed || panel !== 'drawing') return null;
 
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.container}>
@@ -35,6 +38,11 @@ export function StaticOfferBanner() {
           variant="link"
           label={t('live.staticOffer.action')}
           onPress={() => setMode('static')}
+        />
+        <Button
+          variant="link"
+          label={t('live.staticOffer.setCorners')}
+          onPress={() => openPanel('corners')}
         />
       </Banner>
     </ScrollView>

@@ -1,20 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/icon';
 import type { TrackingStatus } from '@/models/tracking';
-import { useLiveStore } from '../canvas-context';
+import { useLiveStore, useSessionStore } from '../canvas-context';
 import { StatusPill } from '../controls/status-pill';
+import { selectSheetStatus } from './live-store';
 
-const STATUS_ICONS: Record<TrackingStatus, IconName> = {
+const STATUS_ICONS: Record<TrackingStatus | 'manual', IconName> = {
   tracking: 'scan-outline',
   unstable: 'pulse-outline',
   lost: 'search-outline',
+  manual: 'crop-outline',
 };
 
-/** Shows nothing while no tracker is reporting. */
+/** Shows nothing in Static, or before the tracker's first report. */
 export function TrackingStatusChip() {
   const { t } = useTranslation();
-  const status = useLiveStore((state) => state.status);
-  if (!status) return null;
+  const status = useLiveStore(selectSheetStatus);
+  const isLive = useSessionStore((state) => state.mode === 'live');
+  if (!isLive || !status) return null;
 
   const label = t(`live.status.${status}`);
   return (

@@ -30,8 +30,16 @@ export function useCameraStatus() {
   const [status, setStatus] = useState<CameraStatus>('off');
 
   useEffect(() => {
-    if (isInForeground) resolveCameraStatus(camera, false).then(setStatus);
-    else setStatus('off');
+    if (!isInForeground) return;
+    // A result that arrives in the background is stale by the next return.
+    let isCurrent = true;
+    resolveCameraStatus(camera, false).then((nextStatus) => {
+      if (isCurrent) setStatus(nextStatus);
+    });
+    return () => {
+      isCurrent = false;
+      setStatus('off');
+    };
   }, [camera, isInForeground]);
 
   return {

@@ -9,30 +9,32 @@ import { useCameraPermission } from '@/hooks/use-camera-permission';
 import { useEntryNavigation } from '@/hooks/use-entry-navigation';
 import type { CanvasMode } from '@/models/layer';
 import { useStores } from '@/store/stores';
-import { CanvasContext, useCanvas, useSessionStore } from '../canvas-context';
+import { CanvasContext, useCanvas, useControlsStore, useSessionStore } from '../canvas-context';
+import { CameraSection } from './camera-section';
 import { GuideSection } from './guide-section';
 import { ModeSection } from './mode-section';
 
-type MoreSheetProps = { isOpen: boolean; onAdjustPosition(): void; onClose(): void };
-
-export function MoreSheet({ isOpen, onAdjustPosition, onClose }: MoreSheetProps) {
+export function MoreSheet() {
   const { t } = useTranslation();
   const { draftStore } = useStores();
   const { exitEntry } = useEntryNavigation();
   const { denial, requestCamera, dismissDenial } = useCameraPermission();
   const canvas = useCanvas();
+  const { openPanel, closeSheet } = canvas.controlsStore.getState();
+  const isOpen = useControlsStore((state) => state.sheet === 'more');
+  const isLive = useSessionStore((state) => state.mode === 'live');
   const setMode = useSessionStore((state) => state.setMode);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { layer } = canvas.initialDraft;
 
   function selectMode(mode: CanvasMode): void {
-    onClose();
+    closeSheet();
     if (mode === 'live') requestCamera(() => setMode(mode));
     else setMode(mode);
   }
 
   function openDiscardConfirmation(): void {
-    onClose();
+    closeSheet();
     setIsConfirmingDiscard(true);
   }
 
@@ -44,11 +46,21 @@ export function MoreSheet({ isOpen, onAdjustPosition, onClose }: MoreSheetProps)
 
   return (
     <>
-      <Sheet isOpen={isOpen} title={t('canvas.tools.more')} onClose={onClose}>
+      <Sheet isOpen={isOpen} title={t('canvas.tools.more')} onClose={closeSheet}>
         {/* A sheet's content renders outside its screen's providers. */}
         <CanvasContext value={canvas}>
           <ModeSection onSelect={selectMode} />
-          <GuideSection onAdjustPosition={onAdjustPosition} onClose={onClose} />
+          {canvas.previousLayer && (
+            <RowGroup>
+              <ListRow
+                icon="layers-outline"
+                label={t('alignment.open')}
+                onPress={() => openPanel('alignment')}
+              />
+            </RowGroup>
+          )}
+          {isLive && <CameraSection />}
+          <GuideSection onAdjustPosition={() => openPanel('guidePosition')} onClose={closeSheet} />
           <RowGroup>
             <ListRow
               isDestructive

@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatElapsedTime } from '@/lib/timer';
 import { useSessionStore } from '../canvas-context';
 import { StatusPill } from '../controls/status-pill';
+import { TrackingHint } from '../live/tracking-hint';
 
 const MARKER_NOTICE_TIMEOUT_MS = 1800;
 
@@ -41,6 +42,7 @@ export function SessionNotices() {
 
   return (
     <View style={styles.notices}>
+      <TrackingHint />
       {isPaused && <PauseNotice />}
       {newMarkerCount > 0 && <MarkerNotice key={newMarkerCount} />}
     </View>

@@ -32,6 +32,7 @@ export function GuideOverlay(stroke: GuideStroke) {
       style={[StyleSheet.absoluteFill, { opacity }]}
     >
       <ProjectedGuide
+        pathTestID="guide-path"
         geometry={geometry}
         paths={paths}
         visibleElementCount={visibleElementCount}

@@ -13,11 +13,19 @@ export type GuideStroke = {
 
 type ProjectedPathProps = GuideStroke & {
   paths: SharedValue<GuidePath[]>;
+  pathTestID: string;
   index: number;
   kind: GuidePath['kind'];
 };
 
-function ProjectedPath({ paths, index, kind, color, strokeScale = 1 }: ProjectedPathProps) {
+function ProjectedPath({
+  paths,
+  pathTestID,
+  index,
+  kind,
+  color,
+  strokeScale = 1,
+}: ProjectedPathProps) {
   const animatedProps = useAnimatedProps(() => {
     const { pathData, strokeWidth } = paths.get()[index];
     return { d: pathData, strokeWidth: strokeWidth * strokeScale };
@@ -25,7 +33,7 @@ function ProjectedPath({ paths, index, kind, color, strokeScale = 1 }: Projected
 
   return (
     <AnimatedPath
-      testID="guide-path"
+      testID={pathTestID}
       animatedProps={animatedProps}
       fill={kind === 'stroke' ? 'none' : color}
       fillOpacity={kind === 'region' ? REGION_OPACITY : 1}
@@ -40,6 +48,7 @@ type ProjectedGuideProps = GuideStroke & {
   geometry: GuideGeometry;
   /** The result of `getGuidePaths` for `geometry`, in viewport points. */
   paths: SharedValue<GuidePath[]>;
+  pathTestID: string;
   visibleElementCount: number | null;
 };
 

@@ -24,18 +24,34 @@ export function createSheetProjection(
   };
 }
 
-/** Converts a point of the stage to fractions of the viewport. */
-function getViewportPoint({ stageSize, viewportSize }: StageState, { x, y }: Point): Point {
-  return {
-    x: (x - stageSize.width / 2) / viewportSize.width + 0.5,
-    y: (y - stageSize.height / 2) / viewportSize.height + 0.5,
-  };
+/** The inverse of `createSheetProjection`. */
+export function unprojectViewportPoint(
+  { sheetCorners, viewportSize }: StageState,
+  paperAspect: number,
+  { x, y }: Point,
+): Point {
+  const viewportToPaper = createHomography(sheetCorners, getPaperQuad(paperAspect));
+  return applyHomography(viewportToPaper, {
+    x: x / viewportSize.width,
+    y: y / viewportSize.height,
+  });
 }
 
 /** Converts a point of the stage, such as a touch, to paper coordinates. */
-export function getPaperPoint(stage: StageState, paperAspect: number, stagePoint: Point): Point {
-  const viewportToPaper = createHomography(stage.sheetCorners, getPaperQuad(paperAspect));
-  return applyHomography(viewportToPaper, getViewportPoint(stage, stagePoint));
+export function getPaperPoint(stage: StageState, paperAspect: number, { x, y }: Point): Point {
+  const { stageSize, viewportSize } = stage;
+  return unprojectViewportPoint(stage, paperAspect, {
+    x: x - (stageSize.width - viewportSize.width) / 2,
+    y: y - (stageSize.height - viewportSize.height) / 2,
+  });
+}
+
+/** Converts a point of the stage to its offset from the centre, in fractions of the viewport. */
+export function getViewportOffset({ stageSize, viewportSize }: StageState, { x, y }: Point): Point {
+  return {
+    x: (x - stageSize.width / 2) / viewportSize.width,
+    y: (y - stageSize.height / 2) / viewportSize.height,
+  };
 }
 
 /** Returns the unit vector on the paper that appears as `screenDirection` at the sheet's centre. */

@@ -3,22 +3,22 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 import { fitAspect } from '@/lib/geometry/quad';
-import type { TransformTarget } from '@/lib/geometry/touch-transform';
 import { useCanvas, useStageStore } from '../canvas-context';
+import { StageHandles } from './stage-handles';
+import { useGestureTarget } from './use-gesture-target';
 import { useTransformGesture } from './use-transform-gesture';
 
 type ViewportProps = PropsWithChildren<{
   aspect: number;
   /** The least distance from the stage's edges, in points. */
   margin?: number;
-  gestureTarget: TransformTarget | null;
 }>;
 
 /** Centres `children` in the stage, in the largest box of `aspect`. The whole stage takes touches. */
-export function Viewport({ aspect, margin = 0, gestureTarget, children }: ViewportProps) {
+export function Viewport({ aspect, margin = 0, children }: ViewportProps) {
   const { stageStore } = useCanvas();
   const stageSize = useStageStore((state) => state.stageSize);
-  const gesture = useTransformGesture(gestureTarget);
+  const gesture = useTransformGesture(useGestureTarget());
 
   const viewportSize = useMemo(() => {
     const width = Math.max(stageSize.width - 2 * margin, 0);
@@ -29,15 +29,25 @@ export function Viewport({ aspect, margin = 0, gestureTarget, children }: Viewpo
   useLayoutEffect(() => stageStore.setState({ viewportSize }), [stageStore, viewportSize]);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.touchArea}>
-        <View style={[styles.viewport, viewportSize]}>{children}</View>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.stageArea}>
+          <View style={[styles.viewport, viewportSize]}>{children}</View>
+        </View>
+      </GestureDetector>
+      {/* Outside the detector, so that dragging a handle does not start the stage's gesture. */}
+      <View style={[styles.stageArea, styles.handleArea]}>
+        <View style={[styles.handles, viewportSize]}>
+          <StageHandles />
+        </View>
       </View>
-    </GestureDetector>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  touchArea: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
+  stageArea: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
   viewport: { pointerEvents: 'box-only' },
+  handleArea: { overflow: 'hidden', pointerEvents: 'box-none' },
+  handles: { pointerEvents: 'box-none' },
 });

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { useAlignmentStore, useCanvas } from '../canvas-context';
+import { SliderRow } from '../controls/slider-row';
+import { SCALE_RANGE } from '../stage/guide-transform';
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The previous layer's opacity, scale and rotation. */
+export function AlignmentSliders() {
+  const { t } = useTranslation();
+  const { setOverlayOpacity, updateOverlayTransform, saveAlignment } =
+    useCanvas().alignmentStore.getState();
+  const opacity = useAlignmentStore((state) => state.overlayOpacity);
+  const scale = useAlignmentStore((state) => state.overlayTransform.scale);
+  const degrees = useAlignmentStore(
+    (state) => state.overlayTransform.rotation / RADIANS_PER_DEGREE,
+  );
+
+  return (
+    <>
+      <SliderRow
+        label={t('common.opacity')}
+        accessibilityLabel={t('alignment.opacityLabel')}
+        valueText={t('common.percent', { value: Math.round(opacity * 100) })}
+        value={opacity}
+        minimum={0}
+        maximum={1}
+        step={0.01}
+        accessibilityStep={0.1}
+        onChange={setOverlayOpacity}
+      />
+      {/* The track is logarithmic, which puts 100% at its centre. */}
+      <SliderRow
+        label={t('alignment.scale')}
+        accessibilityLabel={t('alignment.scaleLabel')}
+        valueText={t('common.percent', { value: Math.round(scale * 100) })}
+        value={Math.log2(scale)}
+        minimum={Math.log2(SCALE_RANGE.minimum)}
+        maximum={Math.log2(SCALE_RANGE.maximum)}
+        step={0.02}
+        accessibilityStep={0.1}
+        onChange={(exponent) => updateOverlayTransform({ scale: 2 ** exponent })}
+        onChangeEnd={saveAlignment}
+      />
+      <SliderRow
+        label={t('alignment.rotation')}
+        accessibilityLabel={t('alignment.rotationLabel')}
+        valueText={t('alignment.degrees', { value: Math.round(degrees) })}
+        value={degrees}
+        minimum={-180}
+        maximum={180}
+        step={1}
+        accessibilityStep={5}
+        onChange={(value) => updateOverlayTransform({ rotation: value * RADIANS_PER_DEGREE })}
+        onChangeEnd={saveAlignment}
+      />
+    </>
+  );
+}
