@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getLayerKey, getPageKey } from '@/db/keys';
 import { failMethod, readJournal, storeLayerFixture } from '../../../test/fixtures';
-import { pressControl, renderApp } from '../../../test/render-app';
+import { adjustSlider, pressControl, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services/test-services';
 
 let services;
@@ -65,6 +65,102 @@ it('reports an unreadable layer beside the readable ones', async () => {
   await openPage();
 
   expect(screen.getByText('1 layer can’t be read. It has been left as it is.')).toBeOnTheScreen();
+});
+
+it('has no Replay for a layer that was saved without drawing', async () => {
+  storeLayerFixture(services);
+
+  await openPage();
+
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Replay' })).toBeNull();
+});
+
+it('zooms the full-screen picture with a button', async () => {
+  storeLayerFixture(services);
+  await openPage();
+
+  await pressControl('View full screen');
+  await pressControl('Zoom in');
+
+  expect(screen.getByText('Zoom 200%')).toBeOnTheScreen();
+});
+
+describe('a layer’s opacity', () => {
+  it('is saved', async () => {
+    const layer = storeLayerFixture(services);
+    await openPage();
+
+    adjustSlider('Layer 1 opacity', -3);
+
+    expect(readJournal(services).readLayer(layer.id).stackOpacity).toBe(0.7);
+  });
+
+  it('returns to the stored value after a failed write', async () => {
+    storeLayerFixture(services);
+    await openPage();
+    failMethod(services.keyValueStore, 'set');
+
+    adjustSlider('Layer 1 opacity', -1);
+
+    expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '100%' });
+  });
+});
+
+describe('Compare', () => {
+  const getCardLabels = () => screen.getAllByRole('group').map(({ props }) => props['aria-label']);
+
+  async function compareLayers(feelingIds) {
+    let pageId;
+    for (const feelingId of feelingIds) {
+      pageId = storeLayerFixture(services, { pageId, feelingsBefore: [feelingId] }).pageId;
+    }
+    await openPage();
+    await pressControl('Compare');
+  }
+
+  it('shows the before and after of an only layer', async () => {
+    storeLayerFixture(services, { feelingsAfter: ['calm'], intensityAfter: 1 });
+    await openPage();
+
+    await pressControl('Compare');
+
+    expect(getCardLabels()).toEqual([
+      'Before, Tired, Intensity 3 of 5',
+      'After, Calm, Intensity 1 of 5',
+    ]);
+  });
+
+  it('sets the chosen layer beside the newest', async () => {
+    await compareLayers(['sad', 'numb', 'calm']);
+
+    await pressControl('On the left, Layer 1');
+    await pressControl(/^Layer 2,/);
+
+    expect(getCardLabels()).toEqual([
+      'Layer 2, Numb, Intensity 3 of 5',
+      'Layer 3, Calm, Intensity 3 of 5',
+    ]);
+  });
+
+  it('swaps the sides when one chooses the layer of the other', async () => {
+    await compareLayers(['sad', 'calm']);
+
+    await pressControl('On the left, Layer 1');
+    await pressControl(/^Layer 2,/);
+
+    expect(screen.getByRole('button', { name: 'On the right, Layer 1' })).toBeOnTheScreen();
+  });
+
+  it('shows a layer that is hidden in the stack', async () => {
+    storeLayerFixture(services, { isVisible: false });
+    await openPage();
+
+    await pressControl('Compare');
+
+    expect(screen.getByTestId('guide')).toBeOnTheScreen();
+  });
 });
 
 describe('deleting a layer', () => {

@@ -7,8 +7,11 @@ import { createTransitions, splitGestures, type Transition } from './transitions
 
 /** Everything that a frame needs between one event and the next. */
 export type Keyframe = {
+  timeMs: number;
   guideState: GuideState;
   captionKey: CaptionKey;
+  /** Describes a pause or a hidden guide, once the event's own caption has expired. */
+  stateCaptionKey: CaptionKey | null;
   /** The transition to the next transform event, which may start after later keyframes. */
   transformTransition: Transition<Transform> | undefined;
   opacityTransition: Transition<{ opacity: number }> | undefined;
@@ -31,6 +34,7 @@ export function createKeyframes(events: readonly TraceEvent[]): Keyframe[] {
   let guideState = INITIAL_GUIDE_STATE;
   let transformIndex = 0;
   let opacityIndex = 0;
+  let pauseCaptionKey: CaptionKey | null = null;
 
   return events.map((event) => {
     const captionKey = isTransformEvent(event)
@@ -39,10 +43,14 @@ export function createKeyframes(events: readonly TraceEvent[]): Keyframe[] {
     guideState = applyEvent(guideState, event);
     if (isTransformEvent(event)) transformIndex += 1;
     if (event.type === 'opacity') opacityIndex += 1;
+    if (event.type === 'pause') pauseCaptionKey = captionKey;
+    if (event.type === 'resume') pauseCaptionKey = null;
 
     return {
+      timeMs: event.t,
       guideState,
       captionKey,
+      stateCaptionKey: pauseCaptionKey ?? (guideState.hidden ? 'hide' : null),
       transformTransition: transformTransitions.at(transformIndex),
       opacityTransition: opacityTransitions.at(opacityIndex),
     };

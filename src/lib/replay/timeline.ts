@@ -8,6 +8,8 @@ import { getIntervalFraction, interpolateTransform, type TimeInterval } from './
 
 /** The guide draws itself in for this long after `create`, which is at time 0. */
 const DRAW_IN_DURATION_MS = 1500;
+/** Long enough to read at 4×. */
+const CAPTION_DURATION_MS = 8000;
 
 export type Timeline = {
   durationMs: number;
@@ -22,7 +24,7 @@ export type ReplayFrame = {
   guideState: GuideState;
   /** How much of the guide has drawn itself in, from 0 to 1. */
   drawnFraction: number;
-  captionKey: CaptionKey;
+  captionKey: CaptionKey | null;
 };
 
 /** Guide events do not end a pause. A pause without a `resume` lasts until the last event. */
@@ -63,6 +65,11 @@ function interpolateGuideState(keyframe: Keyframe, positionMs: number): GuideSta
   return { ...guideState, transform, opacity };
 }
 
+function getCaptionKey(keyframe: Keyframe, positionMs: number): CaptionKey | null {
+  const isEventRecent = positionMs - keyframe.timeMs < CAPTION_DURATION_MS;
+  return isEventRecent ? keyframe.captionKey : keyframe.stateCaptionKey;
+}
+
 /**
  * `positionMs` must be within 0 to `timeline.durationMs`. With reduced motion, the guide is whole
  * from the start and changes only at events.
@@ -76,6 +83,6 @@ export function getReplayFrame(
   return {
     guideState: isMotionReduced ? keyframe.guideState : interpolateGuideState(keyframe, positionMs),
     drawnFraction: isMotionReduced ? 1 : Math.min(positionMs / DRAW_IN_DURATION_MS, 1),
-    captionKey: positionMs < timeline.durationMs ? keyframe.captionKey : 'end',
+    captionKey: positionMs < timeline.durationMs ? getCaptionKey(keyframe, positionMs) : 'end',
   };
 }

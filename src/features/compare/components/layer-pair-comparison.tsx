@@ -6,7 +6,7 @@ import { ChipRow } from '@/components/chip-row';
 import { Section } from '@/components/section';
 import type { NumberedLayer } from '@/lib/numbered-layers';
 import { ColorsCard } from './colors-card';
-import { LayerPicture } from './layer-picture';
+import { DatedPicture } from './dated-picture';
 import { LayerSelector, type Side } from './layer-selector';
 import { PHASES, PhaseCard } from './phase-card';
 
@@ -45,7 +45,7 @@ export function LayerPairComparison({ options, paperAspect }: LayerPairCompariso
               options={options}
               onSelect={(layerId) => selectLayer(side, layerId)}
             />
-            <LayerPicture layer={layer} paperAspect={paperAspect} />
+            <DatedPicture layer={layer} paperAspect={paperAspect} />
           </View>
         ))}
       </ChipRow>

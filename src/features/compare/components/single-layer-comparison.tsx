@@ -6,7 +6,7 @@ import { Section } from '@/components/section';
 import { SwatchRow } from '@/components/swatch-row';
 import { Typography } from '@/components/typography';
 import type { Layer } from '@/models/layer';
-import { LayerPicture } from './layer-picture';
+import { DatedPicture } from './dated-picture';
 import { PHASES, PhaseCard } from './phase-card';
 
 /** Leaves the feelings in view below the picture. */
@@ -22,7 +22,7 @@ export function SingleLayerComparison({ layer, paperAspect }: SingleLayerCompari
   return (
     <>
       <View style={[styles.picture, { maxWidth: maxPictureHeight * paperAspect }]}>
-        <LayerPicture layer={layer} paperAspect={paperAspect} />
+        <DatedPicture layer={layer} paperAspect={paperAspect} />
       </View>
       <ChipRow>
         {PHASES.map((phase) => (

@@ -16,7 +16,7 @@ import { SpeedControls } from './speed-controls';
 import { TransportControls } from './transport-controls';
 
 /** With less room than this, in points, the screen scrolls. */
-const MIN_PICTURE_HEIGHT = 140;
+const MIN_PICTURE_HEIGHT = 220;
 
 type ReplayPlayerProps = {
   /** Read once, on mount. Must not be empty. */

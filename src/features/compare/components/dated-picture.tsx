@@ -4,7 +4,7 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import type { Layer } from '@/models/layer';
 
 /** One layer above its date. Its visibility and opacity in the stack do not apply. */
-export function LayerPicture({ layer, paperAspect }: { layer: Layer; paperAspect: number }) {
+export function DatedPicture({ layer, paperAspect }: { layer: Layer; paperAspect: number }) {
   const { formatRecordDate } = useDateFormat();
 
   return (
