@@ -1,0 +1,76 @@
+import type { Archive } from '@/lib/archive/open-archive';
+import { getPagePath } from '@/models/archive';
+import { pageDocumentSchema } from '@/models/page-document';
+import type { BackupContext } from '../utils/backup-context';
+import type { ProgressReporter } from '../utils/progress';
+import { getPageChanges } from './page-changes';
+import { getStagedPath } from './snapshot-staging';
+import type { StagedPage } from './stage-pages';
+import type { StagedRestore } from './stage-restore';
+
+function writePreferences(context: BackupContext, { preferences, archive }: StagedRestore): void {
+  const { feelings, prompts, settings, journalReader } = context.database;
+  try {
+    for (const feeling of preferences.feelings) feelings.writeRecord(feeling);
+    for (const prompt of preferences.prompts) prompts.writeRecord(prompt);
+    if (preferences.settings) settings.writeSettings(preferences.settings);
+    // Every page will come from this archive, so none of them is unexported.
+    if (journalReader.listLayerEntries().length === 0) {
+      settings.writeSettings({ ...settings.readSettings(), lastExportedAt: archive.exportedAt });
+    }
+  } finally {
+    context.reloadStores();
+  }
+}
+
+/** Moves the snapshots first, so that no record refers to a file that has not arrived. */
+function writePage(context: BackupContext, archive: Archive, stagedPage: StagedPage): void {
+  const { fileStore, database, draftStore } = context;
+  const path = getPagePath(stagedPage.page.id);
+  const document = archive.readJson(path, pageDocumentSchema);
+  if (!document) throw new Error(`path ${path} became unreadable after it was staged`);
+
+  for (const snapshotPath of stagedPage.stagedSnapshotPaths) {
+    fileStore.moveFile(getStagedPath(snapshotPath), snapshotPath);
+  }
+  const changes = getPageChanges(context, document);
+  if (!changes) return;
+
+  database.journalWriter.writePageDocument(changes);
+  // The next save of an open draft would overwrite its restored version.
+  draftStore
+    .getState()
+    .closeDrafts((draft) => changes.layers.some(({ layer }) => layer.id === draft.layer.id));
+}
+
+/**
+ * Makes the mounted screens see a constant list of layers, until the returned function is called.
+ * They would otherwise sort the whole journal after each page, in quadratic total time.
+ */
+function freezeLayerList({ journalStore }: BackupContext): () => void {
+  const { listLayerEntries } = journalStore.getState();
+  const entries = listLayerEntries();
+  journalStore.setState({ listLayerEntries: () => entries });
+  return () => journalStore.setState({ listLayerEntries });
+}
+
+/** Writes one whole page at a time, so after an interruption the archive can be restored again. */
+export async function mergeRestore(
+  context: BackupContext,
+  restore: StagedRestore,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  // Layers refer to custom feelings, so those are written first.
+  writePreferences(context, restore);
+
+  const changedPages = restore.pages.filter(({ status }) => status !== 'unchanged');
+  const unfreezeLayerList = freezeLayerList(context);
+  try {
+    for (const [index, page] of changedPages.entries()) {
+      await reportProgress(index / changedPages.length);
+      writePage(context, restore.archive, page);
+    }
+  } finally {
+    unfreezeLayerList();
+  }
+}
