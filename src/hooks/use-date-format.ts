@@ -2,21 +2,20 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DateStyle, formatLocalizedDate } from '@/i18n/date-formats';
+import { type DateStyle, formatLocalizedDate, selectFirstWeekday } from '@/i18n/date-formats';
+import { createDefaultTitleFormatter } from '@/i18n/default-title';
 import { getLocalDate, type ZonedTimestamp } from '@/lib/local-date';
 import { useServices } from '@/services/services';
 
 /** Every `Date` here is a wall-clock date from `getLocalDate`. */
 export function useDateFormat() {
-  const { language } = useTranslation().i18n;
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
   const { clock } = useServices();
 
   return useMemo(() => {
-    const dateLocale = {
-      language,
-      regionCode: getLocales()[0].regionCode,
-      uses24hourClock: getCalendars()[0].uses24hourClock,
-    };
+    const { uses24hourClock, firstWeekday } = getCalendars()[0];
+    const dateLocale = { language, regionCode: getLocales()[0].regionCode, uses24hourClock };
 
     function getCurrentDate(): Date {
       const utcOffsetMinutes = clock.getUtcOffsetMinutes();
@@ -33,6 +32,12 @@ export function useDateFormat() {
       return formatDate(date, isSameYear(date, getCurrentDate()) ? 'shortDate' : 'dayMonthYear');
     }
 
-    return { getCurrentDate, formatDate, formatRecordDate };
-  }, [language, clock]);
+    return {
+      getCurrentDate,
+      formatDate,
+      formatRecordDate,
+      formatDefaultTitle: createDefaultTitleFormatter(t, dateLocale),
+      firstWeekday: selectFirstWeekday(dateLocale, firstWeekday),
+    };
+  }, [t, language, clock]);
 }

@@ -1,5 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { formatLocalizedDate } from './date-formats';
+import { formatLocalizedDate, selectFirstWeekday } from './date-formats';
 
 const date = new UTCDate('2027-01-07T21:40:00.000Z');
 
@@ -20,4 +20,15 @@ it.each([
   const dateLocale = { language: 'en', regionCode: 'US', uses24hourClock };
 
   expect(formatLocalizedDate(date, 'time', dateLocale)).toBe(expectedText);
+});
+
+it.each([
+  ['Sunday when the phone says so', 'GB', 1, 0],
+  ['Saturday when the phone says so', 'EG', 7, 6],
+  ['Monday by default in Britain', 'GB', null, 1],
+  ['Sunday by default in the United States', 'US', null, 0],
+])('starts the week on %s', (_description, regionCode, deviceFirstWeekday, expectedWeekday) => {
+  const dateLocale = { language: 'en', regionCode, uses24hourClock: null };
+
+  expect(selectFirstWeekday(dateLocale, deviceFirstWeekday)).toBe(expectedWeekday);
 });

@@ -32,7 +32,7 @@ const MONTH_FIRST_REGION_CODES = ['US', 'CA', 'PH'];
 
 export type DateStyle = keyof typeof DAY_FIRST_PATTERNS | 'time';
 
-type DateLocale = {
+export type DateLocale = {
   language: string;
   regionCode: string | null;
   /** `null` uses the locale's usual clock. */
@@ -49,6 +49,15 @@ function selectConventions({ language, regionCode }: DateLocale) {
 function selectTimePattern({ uses24hourClock }: DateLocale): string {
   if (uses24hourClock === null) return 'p';
   return uses24hourClock ? 'HH:mm' : 'h:mm a';
+}
+
+/** Returns 0 for Sunday. `deviceFirstWeekday` is the phone's setting, where Sunday is 1. */
+export function selectFirstWeekday(
+  dateLocale: DateLocale,
+  deviceFirstWeekday: number | null,
+): number {
+  if (deviceFirstWeekday !== null) return deviceFirstWeekday - 1;
+  return selectConventions(dateLocale).locale.options?.weekStartsOn ?? 0;
 }
 
 export function formatLocalizedDate(date: Date, style: DateStyle, dateLocale: DateLocale): string {

@@ -1,5 +1,7 @@
 import { BUILT_IN_MATERIALS } from '@/models/layer';
 import { normalizeText } from '@/models/text';
+import { foldText } from './search/fold-text';
+import { parseQuery } from './search/parse-query';
 
 /** A line break, or a Latin, Arabic or CJK comma other than the decimal comma of "0,5 mm". */
 const LABEL_SEPARATOR = /[\n،，、]|(?<!\d),|,(?!\d)/;
@@ -7,7 +9,7 @@ const LABEL_SEPARATOR = /[\n،，、]|(?<!\d),|,(?!\d)/;
 const HASHTAG_PREFIX = /(^|[\s,،，、])[#＃]+(?!\uFE0F|\u20E3)/g;
 
 /** Tags or materials with equal keys are the same one. */
-function getLabelKey(label: string): string {
+export function getLabelKey(label: string): string {
   return normalizeText(label).toLowerCase();
 }
 
@@ -30,7 +32,7 @@ export function mergeLabels(...labelLists: (readonly string[])[]): string[] {
 }
 
 export function matchesQuery(label: string, query: string): boolean {
-  return getLabelKey(label).includes(getLabelKey(query));
+  return parseQuery(query).every((term) => foldText(label).includes(term));
 }
 
 function splitLabels(text: string): string[] {

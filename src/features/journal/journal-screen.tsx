@@ -6,27 +6,22 @@ import { ScreenTitle } from '@/components/screen-title';
 import type { TabScreenProps } from '@/navigation/types';
 import { useJournalStore } from '@/store/stores';
 import { EmptyJournal } from './components/empty-journal';
-import { JournalList } from './components/journal-list';
+import { JournalBrowser } from './components/journal-browser';
 
 export function JournalScreen({ navigation }: TabScreenProps<'Journal'>) {
   const { t } = useTranslation();
   const entries = useJournalStore((state) => state.listLayerEntries());
-  const isEmpty = entries.length === 0;
+  if (entries.length > 0) return <JournalBrowser entries={entries} />;
 
   return (
     <ScreenLayout
-      isScrollable={isEmpty}
       header={
         <View style={styles.header}>
           <ScreenTitle variant="display" title={t('common.tabs.Journal')} />
         </View>
       }
     >
-      {isEmpty ? (
-        <EmptyJournal onStartPage={() => navigation.navigate('New')} />
-      ) : (
-        <JournalList entries={entries} />
-      )}
+      <EmptyJournal onStartPage={() => navigation.navigate('New')} />
     </ScreenLayout>
   );
 }

@@ -4,15 +4,13 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DraftDiscardConfirmation } from '@/components/draft-discard-confirmation';
 import { VirtualList } from '@/components/virtual-list';
-import type { LayerEntry } from '@/db/keys';
 import { useToday } from '@/hooks/use-today';
 import type { Layer } from '@/models/layer';
 import { buildJournalRows, type JournalRow } from '../utils/journal-rows';
+import { ExportOfferCard } from './export-offer-card';
 import { MonthHeading } from './month-heading';
 import { PageRow } from './page-row';
-
-/** FlashList anchors the visible rows by default, which would insert a new page out of view. */
-const DISABLED_SCROLL_ANCHORING = { disabled: true };
+import { type EntriesViewProps, useEntryList } from './use-entry-list';
 
 function getRowKey({ type, entry }: JournalRow): string {
   return `${type}/${entry.pageId}`;
@@ -22,11 +20,12 @@ function getRowType({ type }: JournalRow): string {
   return type;
 }
 
-/** Lists the pages of `entries`, which are newest first. Only mounted rows read records. */
-export function JournalList({ entries }: { entries: readonly LayerEntry[] }) {
+/** Lists the pages of `entries`. Only mounted rows read records. */
+export function JournalList({ entries, criteria, isFiltered }: EntriesViewProps) {
   const rows = useMemo(() => buildJournalRows(entries), [entries]);
   const today = useToday();
   const [draftToDiscard, setDraftToDiscard] = useState<Layer | null>(null);
+  const listProps = useEntryList<JournalRow>(criteria);
 
   const renderRow = useCallback(
     ({ item: { type, entry } }: ListRenderItemInfo<JournalRow>) => (
@@ -34,11 +33,16 @@ export function JournalList({ entries }: { entries: readonly LayerEntry[] }) {
         {type === 'month' ? (
           <MonthHeading entry={entry} />
         ) : (
-          <PageRow entry={entry} today={today} onDiscardDraft={setDraftToDiscard} />
+          <PageRow
+            entry={entry}
+            today={today}
+            criteria={criteria}
+            onDiscardDraft={setDraftToDiscard}
+          />
         )}
       </View>
     ),
-    [today],
+    [today, criteria],
   );
 
   return (
@@ -48,7 +52,8 @@ export function JournalList({ entries }: { entries: readonly LayerEntry[] }) {
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
+        ListHeaderComponent={isFiltered ? null : ExportOfferCard}
+        {...listProps}
       />
       {draftToDiscard && (
         <DraftDiscardConfirmation

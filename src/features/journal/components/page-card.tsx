@@ -15,6 +15,9 @@ import { usePageTitle } from '@/hooks/use-page-title';
 import { getLocalDate } from '@/lib/local-date';
 import type { Layer } from '@/models/layer';
 import type { Page } from '@/models/page';
+import type { SearchCriteria } from '../search/find-entries';
+import { HighlightedText } from '../search/highlighted-text';
+import { useMatchDescription } from '../search/use-match-description';
 import { ResumeBadge } from './resume-badge';
 
 const THUMBNAIL_SIZE = { width: 84, height: 119 };
@@ -26,6 +29,7 @@ type PageCardProps = {
   previewLayers: readonly Layer[];
   hasDraft: boolean;
   today: Date;
+  criteria: SearchCriteria;
   onPress(): void;
   onDiscard?(): void;
 };
@@ -36,6 +40,7 @@ export function PageCard({
   previewLayers,
   hasDraft,
   today,
+  criteria,
   onPress,
   onDiscard,
 }: PageCardProps) {
@@ -50,9 +55,11 @@ export function PageCard({
     : formatRecordDate(layer);
   const feelingLabels = layer.feelingsBefore.map(getFeelingLabel);
   const layerCountText = t('journal.layerCount', { count: previewLayers.length });
+  const matchDescription = useMatchDescription(layer, criteria);
   const accessibilityLabel = [
     title,
     dateText,
+    ...(matchDescription ? [matchDescription] : []),
     ...feelingLabels,
     t('entry.intensity', { value: layer.intensityBefore }),
     hasDraft ? t('journal.resume') : layerCountText,
@@ -73,8 +80,13 @@ export function PageCard({
                 {dateText}
               </Typography>
               <Typography variant="subheading" numberOfLines={2}>
-                {title}
+                <HighlightedText text={title} terms={criteria.terms} />
               </Typography>
+              {matchDescription && (
+                <Typography variant="caption" color="textSecondary" numberOfLines={3}>
+                  <HighlightedText text={matchDescription} terms={criteria.terms} />
+                </Typography>
+              )}
             </View>
             <OutlinedLabels labels={feelingLabels} />
             <View style={styles.footer}>

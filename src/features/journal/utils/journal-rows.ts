@@ -15,16 +15,22 @@ function getMonthKey(entry: LayerEntry): string {
   return timestamp.slice(0, 7);
 }
 
+/** Returns the first entry of each page. */
+export function listFirstPageEntries(entries: readonly LayerEntry[]): LayerEntry[] {
+  const listedPageIds = new Set<string>();
+  return entries.filter(({ pageId }) => {
+    const isFirstEntry = !listedPageIds.has(pageId);
+    listedPageIds.add(pageId);
+    return isFirstEntry;
+  });
+}
+
 /** Lists each page once, at its first entry, under month headings. `entries` is newest first. */
 export function buildJournalRows(entries: readonly LayerEntry[]): JournalRow[] {
   const rows: JournalRow[] = [];
-  const listedPageIds = new Set<string>();
   let previousMonthKey: string | null = null;
 
-  for (const entry of entries) {
-    if (listedPageIds.has(entry.pageId)) continue;
-    listedPageIds.add(entry.pageId);
-
+  for (const entry of listFirstPageEntries(entries)) {
     const monthKey = getMonthKey(entry);
     if (monthKey !== previousMonthKey) rows.push({ type: 'month', entry });
     previousMonthKey = monthKey;
