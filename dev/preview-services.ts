@@ -5,6 +5,7 @@ import { createPreviewCamera } from './camera/preview-camera';
 import { browserAppState } from './services/browser-app-state';
 import { createBrowserAuthentication } from './services/browser-authentication';
 import { createBrowserFileStore } from './services/browser-file-store';
+import { createBrowserImageProcessor } from './services/browser-image-processor';
 import { createBrowserKeyValueStore } from './services/browser-key-value-store';
 import { browserFilePicker, createBrowserImagePicker } from './services/browser-pickers';
 import { browserPrinter } from './services/browser-printer';
@@ -31,6 +32,7 @@ export function createPreviewServices(
     fileStore,
     camera,
     imagePicker: createBrowserImagePicker(camera),
+    imageProcessor: createBrowserImageProcessor(),
     filePicker: browserFilePicker,
     sharing: createBrowserSharing(fileStore, {
       isAvailable: query.get('sharing') !== 'unavailable',

@@ -1,3 +1,5 @@
+import { isPhotoTooLarge } from '@/lib/snapshot/image-size';
+import type { Size } from '@/models/geometry';
 import type { CameraService } from '@/services/camera/camera';
 import type { FilePicker } from '@/services/file-picker';
 import type { ImagePicker, PhotoResult } from '@/services/image-picker';
@@ -23,6 +25,17 @@ function chooseFile(acceptedTypes: string): Promise<File | null> {
   });
 }
 
+/** Resolves to a zero size for a file that is not an image. */
+function readImageSize(uri: string): Promise<Size> {
+  const image = new Image();
+  return new Promise((resolve) => {
+    const reportSize = () => resolve({ width: image.naturalWidth, height: image.naturalHeight });
+    image.addEventListener('load', reportSize);
+    image.addEventListener('error', reportSize);
+    image.src = uri;
+  });
+}
+
 /** As on a phone, taking a photo needs the same permission as the live camera. */
 export function createBrowserImagePicker(camera: CameraService): ImagePicker {
   const objectUrls: string[] = [];
@@ -33,6 +46,7 @@ export function createBrowserImagePicker(camera: CameraService): ImagePicker {
 
     const uri = URL.createObjectURL(file);
     objectUrls.push(uri);
+    if (isPhotoTooLarge(await readImageSize(uri))) return { status: 'tooLarge' };
     return { status: 'picked', uri };
   }
 

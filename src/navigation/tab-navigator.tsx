@@ -7,6 +7,7 @@ import { NewPageScreen } from '@/features/check-in/new-page-screen';
 import { JournalScreen } from '@/features/journal/journal-screen';
 import { PromptsScreen } from '@/features/prompts/prompts-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
+import { SnapshotRecovery } from '@/features/snapshot/snapshot-recovery';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 58;
@@ -26,30 +27,33 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
 
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        title: t(`common.tabs.${route.name}`),
-        tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
-        tabBarActiveTintColor: colors.accentText,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelPosition: 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: text.footnote,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 0, elevation: 0 },
-        tabBarIcon: ({ focused }) => (
-          <Icon
-            name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
-            size={25}
-            color={focused ? 'accentText' : 'textSecondary'}
-          />
-        ),
-      })}
-    >
-      <Tab.Screen name="Journal" component={JournalScreen} />
-      <Tab.Screen name="New" component={NewPageScreen} />
-      <Tab.Screen name="Prompts" component={PromptsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <SnapshotRecovery />
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: t(`common.tabs.${route.name}`),
+          tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
+          tabBarActiveTintColor: colors.accentText,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarLabelPosition: 'below-icon',
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: text.footnote,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 0, elevation: 0 },
+          tabBarIcon: ({ focused }) => (
+            <Icon
+              name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
+              size={25}
+              color={focused ? 'accentText' : 'textSecondary'}
+            />
+          ),
+        })}
+      >
+        <Tab.Screen name="Journal" component={JournalScreen} />
+        <Tab.Screen name="New" component={NewPageScreen} />
+        <Tab.Screen name="Prompts" component={PromptsScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import '@shopify/react-native-skia/jestSetup';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/render-app';
 import { createDeviceServices } from './device-services';

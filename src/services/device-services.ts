@@ -1,3 +1,4 @@
+import { Skia } from '@shopify/react-native-skia';
 import { randomUUID } from 'expo-crypto';
 import { deviceAppState } from './app-state';
 import { createDeviceCamera } from './camera/device-camera';
@@ -7,6 +8,8 @@ import { createDeviceKeyValueStore } from './device-key-value-store';
 import { deviceFilePicker } from './file-picker';
 import { createDeviceFileStore } from './files/device-file-store';
 import { deviceImagePicker } from './image-picker';
+import { devicePhotoCropper } from './images/photo-cropper';
+import { createSkiaRenderer } from './images/skia-renderer';
 import { devicePrinter } from './printer';
 import { createDeviceReminderScheduler } from './reminder-scheduler';
 import { deviceScreenProtection } from './screen-protection';
@@ -22,6 +25,7 @@ export function createDeviceServices(): Services {
     fileStore,
     camera: createDeviceCamera({ appState: deviceAppState, clock: systemClock }),
     imagePicker: deviceImagePicker,
+    imageProcessor: { ...devicePhotoCropper, ...createSkiaRenderer(Skia) },
     filePicker: deviceFilePicker,
     sharing: createDeviceSharing(fileStore),
     printer: devicePrinter,

@@ -1,11 +1,12 @@
 import * as ExpoImagePicker from 'expo-image-picker';
+import { isPhotoTooLarge } from '@/lib/snapshot/image-size';
 import { hasErrorCode } from './error-code';
 import { deleteCacheDirectory } from './files/cache';
 import { getPermissionStatus } from './permission';
 
 /** `uri` is a temporary copy of the photo, with its EXIF data. */
 export type PhotoResult =
-  { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' | 'blocked' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' | 'blocked' | 'tooLarge' };
 
 /** A method rejects when there is no camera, or the photo cannot be read or copied. */
 export type ImagePicker = {
@@ -23,9 +24,9 @@ export type ImagePicker = {
 const PICKER_OPTIONS: ExpoImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
 
 function mapPickerResult(result: ExpoImagePicker.ImagePickerResult): PhotoResult {
-  return result.canceled
-    ? { status: 'cancelled' }
-    : { status: 'picked', uri: result.assets[0].uri };
+  if (result.canceled) return { status: 'cancelled' };
+  const [asset] = result.assets;
+  return isPhotoTooLarge(asset) ? { status: 'tooLarge' } : { status: 'picked', uri: asset.uri };
 }
 
 function mapDenial(response: ExpoImagePicker.PermissionResponse): PhotoResult {
@@ -51,7 +52,10 @@ export const deviceImagePicker: ImagePicker = {
     const result = await ExpoImagePicker.getPendingResultAsync();
     if (!result) return null;
     if ('code' in result) throw new Error(`pending photo failed: ${result.code} ${result.message}`);
-    return result.canceled ? null : result.assets[0].uri;
+    const photo = mapPickerResult(result);
+    if (photo.status === 'tooLarge')
+      throw new RangeError('pending photo exceeds MAX_PHOTO_MEGAPIXELS');
+    return photo.status === 'picked' ? photo.uri : null;
   },
   deleteCachedPhotos: () => deleteCacheDirectory('ImagePicker'),
 };

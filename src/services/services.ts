@@ -6,6 +6,7 @@ import type { DeviceAuthentication } from './device-authentication';
 import type { FilePicker } from './file-picker';
 import type { FileStore } from './file-store';
 import type { ImagePicker } from './image-picker';
+import type { ImageProcessor } from './images/image-processor';
 import type { KeyValueStore } from './key-value-store';
 import type { Printer } from './printer';
 import type { ReminderScheduler } from './reminder-scheduler';
@@ -18,6 +19,7 @@ export type Services = {
   fileStore: FileStore;
   camera: CameraService;
   imagePicker: ImagePicker;
+  imageProcessor: ImageProcessor;
   filePicker: FilePicker;
   sharing: Sharing;
   printer: Printer;

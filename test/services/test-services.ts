@@ -1,6 +1,7 @@
 import { createScriptedCamera } from '../../dev/camera/scripted-camera';
 import { createStorageServices } from './storage-services';
 import { createTestAppState } from './test-app-state';
+import { createTestImageProcessor } from './test-image-processor';
 import { createTestFilePicker, createTestImagePicker } from './test-pickers';
 import { createTestReminderScheduler } from './test-reminder-scheduler';
 
@@ -9,6 +10,7 @@ export function createTestServices(overrides = {}) {
     ...createStorageServices(),
     camera: createScriptedCamera(),
     imagePicker: createTestImagePicker(),
+    imageProcessor: createTestImageProcessor(),
     filePicker: createTestFilePicker(),
     sharing: { isAvailable: jest.fn(async () => true), shareFile: jest.fn(async () => {}) },
     printer: { printHtml: jest.fn(async () => {}) },

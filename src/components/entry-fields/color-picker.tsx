@@ -10,14 +10,19 @@ import { Sheet } from '../sheet';
 import { SpringPressable } from '../spring-pressable';
 import { ColorCircle } from './color-circle';
 import { ColorMixer } from './color-mixer';
+import { ColorSuggestions } from './color-suggestions';
 import { HintAnchor } from './hint-anchor';
 import { SwatchGrid } from './swatch-grid';
 import { useLimitedSelection } from './use-limited-selection';
 
-type ColorPickerProps = { colors: string[]; onChange(colors: string[]): void };
+type ColorPickerProps = {
+  colors: string[];
+  snapshotPath?: string;
+  onChange(colors: string[]): void;
+};
 
 /** The chosen colours, which open a sheet of swatches and, from there, a free choice. */
-export function ColorPicker({ colors, onChange }: ColorPickerProps) {
+export function ColorPicker({ colors, snapshotPath, onChange }: ColorPickerProps) {
   const { t } = useTranslation();
   const getColorLabel = useColorLabel();
   const selection = useLimitedSelection(colors, MAX_COLOR_COUNT, onChange);
@@ -54,6 +59,9 @@ export function ColorPicker({ colors, onChange }: ColorPickerProps) {
           />
         )}
       </ChipRow>
+      {snapshotPath && (
+        <ColorSuggestions snapshotPath={snapshotPath} selectedColors={colors} onChange={onChange} />
+      )}
       <Sheet
         isOpen={openSheet === 'swatches'}
         title={t('reflectionFields.colors.sheetTitle')}

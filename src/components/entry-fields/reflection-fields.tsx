@@ -14,11 +14,18 @@ import { useRecentLabels } from './use-recent-labels';
 type ReflectionFieldsProps = {
   before: StateBefore;
   values: ReflectionValues;
+  /** The snapshot from which colours are suggested. */
+  snapshotPath?: string;
   /** One event may call this twice, so merge `changes` into the latest values. */
   onChange(changes: Partial<ReflectionValues>): void;
 };
 
-export function ReflectionFields({ before, values, onChange }: ReflectionFieldsProps) {
+export function ReflectionFields({
+  before,
+  values,
+  snapshotPath,
+  onChange,
+}: ReflectionFieldsProps) {
   const { t } = useTranslation();
   const { getMaterialLabel } = useEntryLabels();
   const recentMaterials = useRecentLabels('materials');
@@ -49,7 +56,11 @@ export function ReflectionFields({ before, values, onChange }: ReflectionFieldsP
         onChangeLabels={(materials) => onChange({ materials })}
         onChangeText={(materialText) => onChange({ materialText })}
       />
-      <ColorPicker colors={values.colors} onChange={(colors) => onChange({ colors })} />
+      <ColorPicker
+        colors={values.colors}
+        snapshotPath={snapshotPath}
+        onChange={(colors) => onChange({ colors })}
+      />
     </>
   );
 }
