@@ -1,3 +1,4 @@
+import { PAGE_FILES_DIRECTORY } from '@/db/paths';
 import { createStores } from '@/store/create-stores';
 
 export const CHECK_IN_FIXTURE = {
@@ -38,4 +39,15 @@ export function failMethod(service, methodName) {
   return jest.spyOn(service, methodName).mockImplementation(() => {
     throw new Error(`${methodName} failed: no space left on device`);
   });
+}
+
+/** Returns the keys of the records that the user made, without the store's counters and settings. */
+export function listRecordKeys(services) {
+  return services.keyValueStore.listKeys().filter((key) => key.includes('/'));
+}
+
+/** Makes the record at `key` invalid, and deletes the files from which it would be recovered. */
+export function makeRecordUnrecoverable(services, key) {
+  services.keyValueStore.set(key, '{"id":');
+  services.fileStore.deleteDirectory(PAGE_FILES_DIRECTORY);
 }

@@ -117,9 +117,9 @@ export function storeSampleJournal(services: StorageServices, pageCount: number)
       ...getTimeFields(services.clock, layers[0]),
       ...pageFields,
     };
-    journalWriter.writePage(page);
-    layers.forEach((sampleLayer, index) => {
-      journalWriter.writeLayer(createLayerRecords(services, page, sampleLayer, index));
+    journalWriter.writePageDocument({
+      page,
+      layers: layers.map((layer, index) => createLayerRecords(services, page, layer, index)),
     });
   }
 }

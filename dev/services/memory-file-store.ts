@@ -1,5 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { assertRelativePath, type FileReader, type FileStore } from '@/services/file-store';
+import { createDirectoryIndex } from './directory-index';
 import type { StorageMap } from './persistent-map';
 
 function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
@@ -22,9 +23,30 @@ export function createMemoryFileReader(bytes: Uint8Array): FileReader {
 
 /** A file store over `files`, which maps each path to its content. */
 export function createMemoryFileStore(files: StorageMap<Uint8Array> = new Map()): FileStore {
-  function listDescendantPaths(directoryPath: string): string[] {
-    assertRelativePath(directoryPath);
-    return Array.from(files.keys()).filter((path) => path.startsWith(`${directoryPath}/`));
+  const directoryIndex = createDirectoryIndex(files.keys());
+
+  function setFile(path: string, bytes: Uint8Array): void {
+    assertRelativePath(path);
+    files.set(path, bytes);
+    directoryIndex.addPath(path);
+  }
+
+  function deleteFile(path: string): void {
+    if (!files.has(path)) return;
+    files.delete(path);
+    directoryIndex.removePath(path);
+  }
+
+  function listDirectory(path: string): string[] {
+    assertRelativePath(path);
+    return directoryIndex.listNames(path);
+  }
+
+  function deleteDirectory(path: string): void {
+    for (const name of listDirectory(path)) {
+      deleteFile(`${path}/${name}`);
+      deleteDirectory(`${path}/${name}`);
+    }
   }
 
   const fileStore: FileStore = {
@@ -35,10 +57,8 @@ export function createMemoryFileStore(files: StorageMap<Uint8Array> = new Map())
       if (!bytes) throw new Error(`path ${path} does not exist`);
       return bytes;
     },
-    writeFile(path, content) {
-      assertRelativePath(path);
-      files.set(path, typeof content === 'string' ? strToU8(content) : content);
-    },
+    writeFile: (path, content) =>
+      setFile(path, typeof content === 'string' ? strToU8(content) : content),
     openReader: (path) => createMemoryFileReader(fileStore.readBytes(path)),
     openWriter(path) {
       const chunks: Uint8Array[] = [];
@@ -49,18 +69,12 @@ export function createMemoryFileStore(files: StorageMap<Uint8Array> = new Map())
       };
     },
     moveFile(sourcePath, targetPath) {
-      assertRelativePath(targetPath);
-      files.set(targetPath, fileStore.readBytes(sourcePath));
-      files.delete(sourcePath);
+      setFile(targetPath, fileStore.readBytes(sourcePath));
+      deleteFile(sourcePath);
     },
-    deleteFile: (path) => files.delete(path),
-    deleteDirectory: (path) => listDescendantPaths(path).forEach(fileStore.deleteFile),
-    listDirectory(directoryPath) {
-      const names = listDescendantPaths(directoryPath).map(
-        (path) => path.slice(directoryPath.length + 1).split('/')[0],
-      );
-      return Array.from(new Set(names));
-    },
+    deleteFile,
+    deleteDirectory,
+    listDirectory,
     getUri: (path) => `file:///documents/${path}`,
     getFreeByteCount: () => Number.MAX_SAFE_INTEGER,
     clearCache() {},

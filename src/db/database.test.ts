@@ -1,4 +1,4 @@
-import { failMethod, readJournal, storeLayerFixture } from '../../test/fixtures';
+import { failMethod, listRecordKeys, readJournal, storeLayerFixture } from '../../test/fixtures';
 import { createStorageServices } from '../../test/services/storage-services';
 import { openDatabase } from './database';
 import { NewerFormatError } from './format-version';
@@ -54,16 +54,12 @@ describe('with an invalid draft record', () => {
 });
 
 describe('deletion', () => {
-  function listRecordKeys() {
-    return services.keyValueStore.listKeys().filter((key) => key.includes('/'));
-  }
-
   it('removes every record of a page', () => {
     storeLayerFixture(services, { pageId: layer.pageId });
 
     readJournal(services).deletePage(layer.pageId);
 
-    expect(listRecordKeys()).toEqual([]);
+    expect(listRecordKeys(services)).toEqual([]);
   });
 
   it('removes the files of a layer', () => {
@@ -95,6 +91,6 @@ describe('deletion', () => {
 
     openDatabase(services);
 
-    expect(listRecordKeys()).toEqual([]);
+    expect(listRecordKeys(services)).toEqual([]);
   });
 });

@@ -1,42 +1,51 @@
-import { customFeelingSchema } from '@/models/feeling';
-import { promptRecordSchema } from '@/models/prompt';
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/models/settings';
-import type { Services } from '@/services/services';
-import { createCollectionRepository } from './collection-repository';
-import { finishPendingDeletions } from './deletion';
+import { deleteAllData, finishInterruptedDeleteAll, type StorageServices } from './delete-all';
 import { ensureFormatVersion } from './format-version';
 import { createJournalReader } from './journal-reader';
 import { createJournalWriter } from './journal-writer';
-import { FEELING_KEY_PREFIX, PROMPT_KEY_PREFIX, SETTINGS_KEY } from './keys';
+import { classifyKeys } from './keys';
 import { createLayerIndex } from './layer-index';
-import { createRecordStore, type RecordStore } from './record-store';
+import { createPreferenceRepositories } from './preference-repositories';
+import { createRecordStore } from './record-store';
+import { recoverAtLaunch } from './recovery/recover-at-launch';
+import { readRevisionFile } from './recovery/recovery-files';
+import { createSynchronizer, PREFERENCES_FILE_ID } from './recovery/synchronizer';
 
 export type Database = ReturnType<typeof openDatabase>;
 
-function createSettingsRepository(records: RecordStore) {
-  return {
-    readSettings: () => records.readRecord(SETTINGS_KEY, settingsSchema) ?? DEFAULT_SETTINGS,
-    writeSettings: (settings: Settings) =>
-      records.writeRecord(SETTINGS_KEY, settingsSchema, settings),
+/**
+ * Lists the store's keys once, and reads no page or layer unless one needs repair.
+ * Throws `NewerFormatError`.
+ */
+export function openDatabase(services: StorageServices) {
+  const { keyValueStore, fileStore } = services;
+  finishInterruptedDeleteAll(services);
+
+  const { layerKeys, dirtyKeys, preferenceKeys } = classifyKeys(keyValueStore.listKeys());
+  const storage = {
+    records: createRecordStore(keyValueStore),
+    layerIndex: createLayerIndex(layerKeys),
+    preferenceKeys: new Set(preferenceKeys),
+    fileStore,
   };
-}
+  const journalReader = createJournalReader(storage);
+  const synchronizer = createSynchronizer(storage, journalReader, dirtyKeys);
 
-/** Lists the store's keys once, and reads no page or layer. Throws `NewerFormatError`. */
-export function openDatabase({
-  keyValueStore,
-  fileStore,
-}: Pick<Services, 'keyValueStore' | 'fileStore'>) {
-  ensureFormatVersion(keyValueStore);
-  const keys = keyValueStore.listKeys();
-  const records = createRecordStore(keyValueStore);
-  const storage = { records, layerIndex: createLayerIndex(keys), fileStore };
-  finishPendingDeletions(storage);
+  const { formatVersion, revision } = readRevisionFile(fileStore);
+  ensureFormatVersion(storage, formatVersion);
+  recoverAtLaunch(storage, synchronizer, revision);
+
+  /** Deletes every record and file. This instance then refuses writes, after a failure too. */
+  function deleteAll(): void {
+    storage.records.closeStore();
+    deleteAllData(services);
+  }
 
   return {
-    journalReader: createJournalReader(storage),
-    journalWriter: createJournalWriter(storage),
-    settings: createSettingsRepository(records),
-    feelings: createCollectionRepository(records, keys, FEELING_KEY_PREFIX, customFeelingSchema),
-    prompts: createCollectionRepository(records, keys, PROMPT_KEY_PREFIX, promptRecordSchema),
+    journalReader,
+    journalWriter: createJournalWriter(storage, synchronizer),
+    ...createPreferenceRepositories(storage, (writeRecords) =>
+      synchronizer.runWrite(PREFERENCES_FILE_ID, writeRecords),
+    ),
+    deleteAll,
   };
 }

@@ -1,52 +1,58 @@
-import { z } from 'zod';
-import { idSchema } from '@/models/fields';
-import type { FileStore } from '@/services/file-store';
+import { type JournalStorage, storeLayerCount } from './journal-storage';
 import { getEventsKey, getGeometryKey, getGuideParamsKey, getLayerKey, getPageKey } from './keys';
-import type { LayerIndex } from './layer-index';
-import { parseRecord } from './parse-record';
-import { DELETIONS_DIRECTORY, getSnapshotDirectory } from './paths';
-import type { RecordStore } from './record-store';
+import { getPageFilePath, getSnapshotDirectory } from './paths';
+import { recoverPage } from './recovery/recover-page';
+import { addTombstones, isValidId, readTombstones } from './recovery/recovery-files';
+import { tryWrite } from './try-write';
 
-const deletionSchema = z.object({ pageId: idSchema, layerIds: z.array(idSchema) });
-type Deletion = z.infer<typeof deletionSchema>;
+function deleteSnapshots({ fileStore }: JournalStorage, layerIds: string[]): void {
+  for (const layerId of layerIds.filter(isValidId)) {
+    fileStore.deleteDirectory(getSnapshotDirectory(layerId));
+  }
+}
 
-export type JournalStorage = { records: RecordStore; layerIndex: LayerIndex; fileStore: FileStore };
-
-/** Idempotent, so an interrupted deletion can be applied again. */
-function applyDeletion(storage: JournalStorage, { pageId, layerIds }: Deletion): void {
-  const { records, layerIndex, fileStore } = storage;
+/** Also deletes the page record when no layer remains. */
+function deleteLayerRecords(
+  storage: JournalStorage,
+  pageId: string,
+  layerIds: string[],
+  deleteRecord: (key: string) => void,
+): void {
+  const { layerIndex } = storage;
   for (const layerId of layerIds) {
     const entry = layerIndex.getEntry(layerId);
     if (entry) {
-      records.deleteRecord(getLayerKey(entry));
+      storeLayerCount(storage, layerIndex.countEntries() - 1);
+      deleteRecord(getLayerKey(entry));
       layerIndex.removeEntry(entry);
     }
-    records.deleteRecord(getEventsKey(layerId));
-    records.deleteRecord(getGuideParamsKey(layerId));
-    records.deleteRecord(getGeometryKey(layerId));
-    fileStore.deleteDirectory(getSnapshotDirectory(layerId));
+    deleteRecord(getEventsKey(layerId));
+    deleteRecord(getGuideParamsKey(layerId));
+    deleteRecord(getGeometryKey(layerId));
   }
-  if (layerIndex.listPageEntries(pageId).length === 0) records.deleteRecord(getPageKey(pageId));
+  if (layerIndex.listPageEntries(pageId).length === 0) deleteRecord(getPageKey(pageId));
 }
 
-/**
- * Deletes layers with their files, and their page when no layer remains. A marker file named after
- * `targetId` exists for as long as the deletion is incomplete.
- */
-export function runDeletion(storage: JournalStorage, targetId: string, deletion: Deletion): void {
-  const markerPath = `${DELETIONS_DIRECTORY}/${targetId}.json`;
-  // The marker of a failed attempt also lists the layers that the attempt partly deleted.
-  if (!storage.fileStore.hasFile(markerPath)) {
-    storage.fileStore.writeFile(markerPath, JSON.stringify(deletion));
+/** Writes tombstones first, from which `applyTombstones` can finish or repeat the deletion. */
+export function deleteLayers(storage: JournalStorage, pageId: string, layerIds: string[]): void {
+  const { records, fileStore } = storage;
+  const writeTombstones = () => addTombstones(fileStore, pageId, layerIds);
+
+  const hasTombstones = tryWrite(writeTombstones);
+  deleteSnapshots(storage, layerIds);
+  if (!hasTombstones) {
+    // The disk is full. Without tombstones, the recovery file would bring the layers back.
+    recoverPage(storage, pageId, 'unreadable');
+    fileStore.deleteFile(getPageFilePath(pageId));
+    tryWrite(writeTombstones);
   }
-  finishPendingDeletions(storage);
+  deleteLayerRecords(storage, pageId, layerIds, records.deleteRecord);
 }
 
-export function finishPendingDeletions(storage: JournalStorage): void {
-  for (const fileName of storage.fileStore.listDirectory(DELETIONS_DIRECTORY)) {
-    const markerPath = `${DELETIONS_DIRECTORY}/${fileName}`;
-    const deletion = parseRecord(storage.fileStore.readText(markerPath), deletionSchema);
-    if (deletion) applyDeletion(storage, deletion);
-    storage.fileStore.deleteFile(markerPath);
-  }
+/** Deletes what an interrupted deletion left of the page's layers, or a rollback brought back. */
+export function applyTombstones(storage: JournalStorage, pageId: string): void {
+  const layerIds = readTombstones(storage.fileStore, pageId);
+  if (layerIds.length === 0) return;
+  deleteLayerRecords(storage, pageId, layerIds, storage.records.queueDeletion);
+  deleteSnapshots(storage, layerIds);
 }

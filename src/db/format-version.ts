@@ -1,5 +1,5 @@
 import { FORMAT_VERSION } from '@/models/records';
-import type { KeyValueStore } from '@/services/key-value-store';
+import { type JournalStorage, readCounter } from './journal-storage';
 import { FORMAT_VERSION_KEY } from './keys';
 
 export class NewerFormatError extends Error {
@@ -9,11 +9,9 @@ export class NewerFormatError extends Error {
   }
 }
 
-/** Records the format version in a new store, and refuses a store that a newer app wrote. */
-export function ensureFormatVersion(keyValueStore: KeyValueStore): void {
-  const storedVersion = Number(keyValueStore.get(FORMAT_VERSION_KEY));
-  if (storedVersion > FORMAT_VERSION) throw new NewerFormatError(storedVersion);
-  if (storedVersion !== FORMAT_VERSION) {
-    keyValueStore.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
-  }
+/** Records the format version in a new store, and refuses a store or files that a newer app wrote. */
+export function ensureFormatVersion(storage: JournalStorage, fileFormatVersion: number): void {
+  const formatVersion = Math.max(readCounter(storage, FORMAT_VERSION_KEY), fileFormatVersion);
+  if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(formatVersion);
+  storage.records.queueWrite(FORMAT_VERSION_KEY, FORMAT_VERSION);
 }

@@ -1,4 +1,4 @@
-import { LAYER_KEY_PREFIX, type LayerEntry, parseLayerKey } from './keys';
+import { type LayerEntry, parseLayerKey } from './keys';
 
 const NO_ENTRIES: readonly LayerEntry[] = [];
 
@@ -10,9 +10,10 @@ function compareNewestFirst(first: LayerEntry, second: LayerEntry): number {
 export type LayerIndex = ReturnType<typeof createLayerIndex>;
 
 /** An in-memory index of every layer, built from the store's keys at launch. */
-export function createLayerIndex(storedKeys: readonly string[]) {
+export function createLayerIndex(layerKeys: readonly string[]) {
   const entriesByLayerId = new Map<string, LayerEntry>();
   const entriesByPageId = new Map<string, readonly LayerEntry[]>();
+  const malformedKeys: string[] = [];
   let sortedEntries: readonly LayerEntry[] | null = null;
 
   function getEntry(layerId: string): LayerEntry | undefined {
@@ -30,9 +31,14 @@ export function createLayerIndex(storedKeys: readonly string[]) {
     return sortedEntries;
   }
 
+  function countEntries(): number {
+    return entriesByLayerId.size;
+  }
+
   function addEntry(layerKey: string): void {
     const entry = parseLayerKey(layerKey);
-    if (entriesByLayerId.has(entry.id)) return;
+    if (!entry) malformedKeys.push(layerKey);
+    if (!entry || entriesByLayerId.has(entry.id)) return;
     entriesByLayerId.set(entry.id, entry);
     entriesByPageId.set(entry.pageId, listPageEntries(entry.pageId).concat(entry));
     sortedEntries = null;
@@ -45,10 +51,15 @@ export function createLayerIndex(storedKeys: readonly string[]) {
     sortedEntries = null;
   }
 
-  storedKeys
-    .filter((key) => key.startsWith(LAYER_KEY_PREFIX))
-    .sort()
-    .forEach(addEntry);
+  Array.from(layerKeys).sort().forEach(addEntry);
 
-  return { getEntry, listPageEntries, listEntries, addEntry, removeEntry };
+  return {
+    getEntry,
+    listPageEntries,
+    listEntries,
+    countEntries,
+    addEntry,
+    removeEntry,
+    malformedKeys,
+  };
 }

@@ -1,6 +1,15 @@
 // Paths are relative to the documents directory.
 
-export const DELETIONS_DIRECTORY = 'deletions';
+export const SNAPSHOTS_DIRECTORY = 'snapshots';
+
+export const RECOVERY_DIRECTORY = 'recovery';
+export const PAGE_FILES_DIRECTORY = `${RECOVERY_DIRECTORY}/pages`;
+export const TOMBSTONES_DIRECTORY = `${RECOVERY_DIRECTORY}/tombstones`;
+export const PREFERENCES_FILE_PATH = `${RECOVERY_DIRECTORY}/preferences.json`;
+export const REVISION_FILE_PATH = `${RECOVERY_DIRECTORY}/revision.json`;
+
+/** Exists while the deletion of all data is incomplete. */
+export const DELETE_ALL_MARKER_PATH = 'delete-all';
 
 /** Holds exported archives. */
 export const EXPORTS_DIRECTORY = 'exports';
@@ -10,5 +19,13 @@ export const RESTORE_DIRECTORY = 'restore';
 
 /** Holds every file of one layer: its snapshot and thumbnail. */
 export function getSnapshotDirectory(layerId: string): string {
-  return `snapshots/${layerId}`;
+  return `${SNAPSHOTS_DIRECTORY}/${layerId}`;
+}
+
+export function getPageFilePath(pageId: string): string {
+  return `${PAGE_FILES_DIRECTORY}/${pageId}.json`;
+}
+
+export function getTombstonePath(pageId: string): string {
+  return `${TOMBSTONES_DIRECTORY}/${pageId}.json`;
 }

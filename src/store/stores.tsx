@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, use, useState } from 'react';
+import { createContext, type PropsWithChildren, use, useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Settings } from '@/models/settings';
 import { useServices } from '@/services/services';
@@ -10,11 +10,39 @@ import type { OverlayState } from './overlay-store';
 import type { PromptState } from './prompt-store';
 
 const StoresContext = createContext<Stores | null>(null);
+const RecreateStoresContext = createContext<((toastMessage: string) => void) | null>(null);
+
+function StoresInstance({ toastMessage, children }: PropsWithChildren<{ toastMessage?: string }>) {
+  const services = useServices();
+  const [stores] = useState(() => {
+    const newStores = createStores(services);
+    if (toastMessage) newStores.overlayStore.getState().showToast(toastMessage);
+    return newStores;
+  });
+  return <StoresContext value={stores}>{children}</StoresContext>;
+}
 
 export function StoresProvider({ children }: PropsWithChildren) {
-  const services = useServices();
-  const [stores] = useState(() => createStores(services));
-  return <StoresContext value={stores}>{children}</StoresContext>;
+  const [instance, setInstance] = useState<{ key: number; toastMessage?: string }>({ key: 0 });
+  const recreateStores = useCallback(
+    (toastMessage: string) => setInstance(({ key }) => ({ key: key + 1, toastMessage })),
+    [],
+  );
+
+  return (
+    <RecreateStoresContext value={recreateStores}>
+      <StoresInstance key={instance.key} toastMessage={instance.toastMessage}>
+        {children}
+      </StoresInstance>
+    </RecreateStoresContext>
+  );
+}
+
+/** Returns a function that discards every store and screen, as a relaunch does, then shows a toast. */
+export function useRecreateStores() {
+  const recreateStores = use(RecreateStoresContext);
+  if (!recreateStores) throw new Error('useRecreateStores must be called inside StoresProvider');
+  return recreateStores;
 }
 
 export function useStores(): Stores {
