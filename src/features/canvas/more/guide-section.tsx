@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
+import { SwitchRow } from '@/components/switch-row';
 import { useSessionStore } from '../canvas-context';
 import { useGuidePosition } from '../controls/use-guide-position';
 
@@ -13,6 +14,15 @@ export function GuideSection({ onAdjustPosition, onClose }: GuideSectionProps) {
   const isLocked = useSessionStore((state) => state.guideState.locked);
   const isHidden = useSessionStore((state) => state.guideState.hidden);
   const toggleHidden = useSessionStore((state) => state.toggleHidden);
+  const isStrokeRevealOn = useSessionStore(
+    (state) => state.guideState.visibleElementCount !== null,
+  );
+  const setVisibleElementCount = useSessionStore((state) => state.setVisibleElementCount);
+
+  function handleStrokeRevealChange(isOn: boolean): void {
+    setVisibleElementCount(isOn ? 1 : null);
+    onClose();
+  }
 
   function handleAdjustPress(): void {
     if (isHidden) toggleHidden();
@@ -27,6 +37,13 @@ export function GuideSection({ onAdjustPosition, onClose }: GuideSectionProps) {
   return (
     <Section label={t('canvas.guide')} detail={isLocked ? t('canvas.more.unlockHint') : undefined}>
       <RowGroup>
+        <SwitchRow
+          icon="footsteps-outline"
+          label={t('strokeReveal.title')}
+          description={t('strokeReveal.description')}
+          isOn={isStrokeRevealOn}
+          onChange={handleStrokeRevealChange}
+        />
         <ListRow
           icon="move-outline"
           label={t('canvas.more.adjustPosition')}

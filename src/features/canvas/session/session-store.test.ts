@@ -57,6 +57,33 @@ it('logs one marker for a double tap', () => {
   expect(readRecords().events.map(({ type }) => type)).toEqual(['create', 'marker']);
 });
 
+it('logs each stroke reveal step as a show event with its element count', () => {
+  const { session, advanceClock, readRecords } = createSessionFixture();
+  session.enterForeground();
+
+  for (const visibleElementCount of [1, 2, null]) {
+    advanceClock(1000);
+    session.setVisibleElementCount(visibleElementCount);
+  }
+
+  expect(readRecords().events.slice(1)).toEqual([
+    { t: 1000, type: 'show', payload: { visibleElementCount: 1 } },
+    { t: 2000, type: 'show', payload: { visibleElementCount: 2 } },
+    { t: 3000, type: 'show', payload: { visibleElementCount: null } },
+  ]);
+});
+
+it('retains the visible element count while the guide is hidden and shown', () => {
+  const { session, readRecords } = createSessionFixture();
+  session.enterForeground();
+  session.setVisibleElementCount(2);
+
+  session.toggleHidden();
+  session.toggleHidden();
+
+  expect(readRecords().guideParams).toMatchObject({ hidden: false, visibleElementCount: 2 });
+});
+
 it('saves no duration when the timer is off', () => {
   const { session, advanceClock, readRecords } = createSessionFixture();
   session.enterForeground();
@@ -135,6 +162,7 @@ describe('any sequence of actions', () => {
     createStepArbitrary('toggleMirrored'),
     createStepArbitrary('toggleLocked'),
     createStepArbitrary('toggleHidden'),
+    createStepArbitrary('setVisibleElementCount', fc.option(fc.integer({ min: 1, max: 5 }))),
     createStepArbitrary('togglePaused'),
     createStepArbitrary('leaveForeground'),
   );

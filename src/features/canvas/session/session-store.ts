@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { applyEvent, areGuideStatesEqual } from '@/lib/event-log/apply-event';
 import { getPauseReason } from '@/lib/event-log/pauses';
 import { createTransformAction } from '@/lib/event-log/transform-action';
+import { INITIAL_PROMPT_QUEUE, type PromptQueue } from '@/lib/prompts/prompt-queue';
 import type { Transform } from '@/models/geometry';
 import type { GuideState } from '@/models/guide';
 import type { CanvasMode, LayerChanges } from '@/models/layer';
@@ -24,6 +25,8 @@ export type SessionState = {
   durationSec: number | undefined;
   /** Markers added since the Canvas mounted. */
   newMarkerCount: number;
+  /** Selects the prompt card. It is not saved with the draft. */
+  promptQueue: PromptQueue;
 
   // These two are called on each frame of a drag and do not save; call `saveDraft` at its end.
   setTransform(transform: Transform): void;
@@ -32,9 +35,12 @@ export type SessionState = {
   toggleMirrored(): void;
   toggleLocked(): void;
   toggleHidden(): void;
+  /** Shows the guide's first elements, or all of them for `null`. It also ends `hidden`. */
+  setVisibleElementCount(visibleElementCount: number | null): void;
   togglePaused(): void;
   addMarker(): void;
   setMode(mode: CanvasMode): void;
+  setPromptQueue(promptQueue: PromptQueue): void;
   enterForeground(): void;
   leaveForeground(): void;
   /** Writes the guide state, events and duration with `layerChanges`, unless nothing has changed. */
@@ -79,6 +85,7 @@ export function createSessionStore(
       isPaused: getPauseReason(draft.events) === 'user',
       durationSec: recorder.getDurationSec(),
       newMarkerCount: 0,
+      promptQueue: INITIAL_PROMPT_QUEUE,
       saveDraft,
 
       setTransform(nextTransform) {
@@ -107,6 +114,11 @@ export function createSessionStore(
         saveDraft();
       },
 
+      setVisibleElementCount(visibleElementCount) {
+        changeGuide({ type: 'show', payload: { visibleElementCount } });
+        saveDraft();
+      },
+
       togglePaused() {
         if (get().isPaused) recorder.recordAction({ type: 'resume', payload: {} });
         else recorder.recordAction({ type: 'pause', payload: { reason: 'user' } });
@@ -126,6 +138,8 @@ export function createSessionStore(
         saveDraft({ mode });
         set({ mode });
       },
+
+      setPromptQueue: (promptQueue) => set({ promptQueue }),
 
       enterForeground() {
         recorder.enterForeground();
