@@ -42,3 +42,35 @@ it('offers no choice of paper for an added layer', async () => {
   expect(screen.getByRole('button', { name: 'Regenerate' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Paper' })).toBeNull();
 });
+
+describe('Print', () => {
+  it('prints the guide on A4, with no text', async () => {
+    const { printer } = await resumeDraftFixture({ draftStep: 'guideSetup', note: 'A long day' });
+
+    await pressControl('Print');
+
+    const [html, pageSize] = printer.printHtml.mock.lastCall;
+    expect(pageSize).toEqual({ widthPt: 595, heightPt: 842 });
+    expect(html).toContain('<path');
+    expect(html).not.toMatch(/tired|long day/i);
+  });
+
+  it('ignores a second press while the first job is open', async () => {
+    const { printer } = await resumeDraftFixture({ draftStep: 'guideSetup' });
+    printer.printHtml.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Print');
+    await pressControl('Print');
+
+    expect(printer.printHtml).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a failure', async () => {
+    const { printer } = await resumeDraftFixture({ draftStep: 'guideSetup' });
+    printer.printHtml.mockRejectedValue(new Error('PDF could not be written'));
+
+    await pressControl('Print');
+
+    expect(screen.getByText('The guide couldn’t be printed. Please try again.')).toBeOnTheScreen();
+  });
+});

@@ -11,6 +11,7 @@ import type { RootStackScreenProps } from '@/navigation/types';
 import { GuidePreview } from './components/guide-preview';
 import { ModePicker } from './components/mode-picker';
 import { PaperPicker } from './components/paper-picker';
+import { PrintButton } from './components/print-button';
 import { useGuideSetup } from './hooks/use-guide-setup';
 
 export function GuideSetupScreen({ route }: RootStackScreenProps<'GuideSetup'>) {
@@ -45,6 +46,7 @@ export function GuideSetupScreen({ route }: RootStackScreenProps<'GuideSetup'>) 
         {isFirstLayer && (
           <PaperPicker paperAspect={page.paperAspect} onChange={setup.setPaperAspect} />
         )}
+        <PrintButton geometry={draft.geometry} paperAspect={page.paperAspect} />
       </GuidePreview>
       <ModePicker mode={layer.mode} onSelect={setup.selectMode} />
       <RowGroup>

@@ -41,6 +41,6 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: theme.spacing[6],
+    columnGap: theme.spacing[5],
   },
 }));
