@@ -6,7 +6,7 @@ import { classifyKeys } from './keys';
 import { createLayerIndex } from './layer-index';
 import { createPreferenceRepositories } from './preference-repositories';
 import { createRecordStore } from './record-store';
-import { recoverAtLaunch } from './recovery/recover-at-launch';
+import { recoverAtLaunch, retryPageRecoveries } from './recovery/recover-at-launch';
 import { readRevisionFile } from './recovery/recovery-files';
 import { createSynchronizer, PREFERENCES_FILE_ID } from './recovery/synchronizer';
 
@@ -20,7 +20,9 @@ export function openDatabase(services: StorageServices) {
   const { keyValueStore, fileStore } = services;
   finishInterruptedDeleteAll(services);
 
-  const { layerKeys, dirtyKeys, preferenceKeys } = classifyKeys(keyValueStore.listKeys());
+  const { layerKeys, dirtyKeys, retryKeys, preferenceKeys } = classifyKeys(
+    keyValueStore.listKeys(),
+  );
   const storage = {
     records: createRecordStore(keyValueStore),
     layerIndex: createLayerIndex(layerKeys),
@@ -32,6 +34,7 @@ export function openDatabase(services: StorageServices) {
 
   const { formatVersion, revision } = readRevisionFile(fileStore);
   ensureFormatVersion(storage, formatVersion);
+  retryPageRecoveries(storage, retryKeys);
   recoverAtLaunch(storage, synchronizer, revision);
 
   /** Deletes every record and file. This instance then refuses writes, after a failure too. */

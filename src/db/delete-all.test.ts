@@ -5,6 +5,7 @@ import { createStorageServices } from '../../test/services/storage-services';
 import { readPageDocuments, writeSnapshotFile } from '../../test/storage-state';
 import { FAULT_KINDS, injectFaultAtEachWrite } from '../../test/write-faults';
 import { openDatabase } from './database';
+import { beginSnapshotChange, writePhotoRequest } from './snapshot-files';
 
 const NEW_INSTALLATION = { keys: ['formatVersion'], paths: [] };
 
@@ -19,6 +20,8 @@ function createServices() {
   database.settings.writeSettings({ ...DEFAULT_SETTINGS, isAppLockEnabled: true });
   services.fileStore.writeFile('exports/journal.zip', 'archive');
   services.fileStore.writeFile('restore/pages/page.json', 'page');
+  beginSnapshotChange(services.fileStore, layer.id);
+  writePhotoRequest(services.fileStore, layer.id);
   return services;
 }
 

@@ -6,6 +6,7 @@ import {
   RESTORE_DIRECTORY,
   SNAPSHOTS_DIRECTORY,
 } from './paths';
+import { endSnapshotChange, listSnapshotChanges, removePhotoRequest } from './snapshot-files';
 import { tryWrite } from './try-write';
 
 export type StorageServices = Pick<Services, 'keyValueStore' | 'fileStore'>;
@@ -20,6 +21,8 @@ const DATA_DIRECTORIES = [
 /** Files go first, because `eraseAll` needs free space. */
 function eraseStorage({ keyValueStore, fileStore }: StorageServices): void {
   for (const directory of DATA_DIRECTORIES) fileStore.deleteDirectory(directory);
+  for (const layerId of listSnapshotChanges(fileStore)) endSnapshotChange(fileStore, layerId);
+  removePhotoRequest(fileStore);
   fileStore.clearCache();
   keyValueStore.eraseAll();
   fileStore.deleteFile(DELETE_ALL_MARKER_PATH);

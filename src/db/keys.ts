@@ -6,6 +6,8 @@ export const REVISION_KEY = 'revision';
 export const LAYER_COUNT_KEY = 'layerCount';
 /** Precedes the name of a recovery file that may be older than its records. */
 export const DIRTY_KEY_PREFIX = 'dirty/';
+/** Precedes the id of a page whose recovery failed with an I/O error. */
+export const RETRY_KEY_PREFIX = 'retry/';
 export const SETTINGS_KEY = 'settings';
 export const FEELING_KEY_PREFIX = 'feeling/';
 export const PROMPT_KEY_PREFIX = 'prompt/';
@@ -64,13 +66,15 @@ export function getEventsKey(layerId: string): string {
 export function classifyKeys(keys: readonly string[]) {
   const layerKeys: string[] = [];
   const dirtyKeys: string[] = [];
+  const retryKeys: string[] = [];
   const preferenceKeys: string[] = [];
   const groupsByPrefix = new Map([
     [LAYER_KEY_PREFIX, layerKeys],
     [DIRTY_KEY_PREFIX, dirtyKeys],
+    [RETRY_KEY_PREFIX, retryKeys],
     [FEELING_KEY_PREFIX, preferenceKeys],
     [PROMPT_KEY_PREFIX, preferenceKeys],
   ]);
   for (const key of keys) groupsByPrefix.get(key.slice(0, key.indexOf('/') + 1))?.push(key);
-  return { layerKeys, dirtyKeys, preferenceKeys };
+  return { layerKeys, dirtyKeys, retryKeys, preferenceKeys };
 }

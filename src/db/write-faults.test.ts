@@ -1,23 +1,43 @@
 import { createStores } from '@/store/create-stores';
+import { createMemoryFileStore } from '../../dev/services/memory-file-store';
 import { CHECK_IN_FIXTURE, readJournal, storeLayerFixture } from '../../test/fixtures';
-import { createStorageServices } from '../../test/services/storage-services';
+import { createMemoryKeyValueStore } from '../../test/services/memory-key-value-store';
+import { createStorageServices, formatTestId } from '../../test/services/storage-services';
 import { readPageDocuments, writeSnapshotFile } from '../../test/storage-state';
 import { FAULT_KINDS, injectFaultAtEachWrite } from '../../test/write-faults';
 
-/** A page with two complete layers and their snapshots, and a page with only a draft. */
-function createJournal() {
-  const services = createStorageServices();
-  services.clock.getTimestamp = () => '2026-06-01T08:00:00.000Z';
-  const layer = storeLayerFixture(services);
+const TIMESTAMP = '2026-06-01T08:00:00.000Z';
+const NEW_LAYER_ID = formatTestId(100);
+
+const initialRecords = new Map();
+const initialFiles = new Map();
+let layer;
+let draft;
+
+function createServices(records, files) {
+  return {
+    ...createStorageServices(),
+    keyValueStore: createMemoryKeyValueStore(records),
+    fileStore: createMemoryFileStore(files),
+    clock: { getTimestamp: () => TIMESTAMP, getUtcOffsetMinutes: () => 0 },
+  };
+}
+
+// A page with two complete layers and their snapshots, and a page with only a draft.
+beforeAll(() => {
+  const services = createServices(initialRecords, initialFiles);
+  layer = storeLayerFixture(services);
   const topLayer = storeLayerFixture(services, { pageId: layer.pageId });
-  const draft = storeLayerFixture(services, { draftStep: 'reflection' });
+  draft = storeLayerFixture(services, { draftStep: 'reflection' });
   for (const { id } of [layer, topLayer]) {
     readJournal(services).updateLayer(id, { snapshotPath: writeSnapshotFile(services, id) });
   }
-  return { services, layer, draft };
-}
+});
 
-const { layer, draft } = createJournal();
+function copyInitialJournal() {
+  const services = createServices(new Map(initialRecords), new Map(initialFiles));
+  return { ...services, createId: () => NEW_LAYER_ID };
+}
 
 function openStores(services) {
   const { draftStore, journalStore } = createStores(services);
@@ -51,7 +71,7 @@ function readState(services) {
 }
 
 function listValidStates(runOperation) {
-  const { services } = createJournal();
+  const services = copyInitialJournal();
   const states = [readState(services)];
   runOperation(openStores(services), () => states.push(readState(services)));
   return [...states, readState(services)];
@@ -69,7 +89,7 @@ describe.each(FAULT_KINDS)('after the %s of any write', (faultKind) => {
   describe.each(Object.entries(OPERATIONS))('of %s', (_name, runOperation) => {
     function verifyEachFault(verifyStorage) {
       return injectFaultAtEachWrite(faultKind, {
-        createServices: () => createJournal().services,
+        createServices: copyInitialJournal,
         runOperation: (services) => runOperation(openStores(services)),
         verifyStorage,
       });

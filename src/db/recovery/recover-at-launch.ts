@@ -1,6 +1,6 @@
 import { applyTombstones } from '../deletion';
 import { type JournalStorage, readCounter, storeLayerCount } from '../journal-storage';
-import { LAYER_COUNT_KEY, REVISION_KEY } from '../keys';
+import { LAYER_COUNT_KEY, RETRY_KEY_PREFIX, REVISION_KEY } from '../keys';
 import { PAGE_FILES_DIRECTORY, TOMBSTONES_DIRECTORY } from '../paths';
 import { tryWrite } from '../try-write';
 import { recoverPreferences, recoverUnreadableSettings } from './preferences-file';
@@ -8,9 +8,22 @@ import { type RecoveryScope, recoverPage, repairLayerKey } from './recover-page'
 import { listPageIds } from './recovery-files';
 import { PREFERENCES_FILE_ID, type Synchronizer } from './synchronizer';
 
+/** One unreadable file must not stop the app from opening, so each later launch retries it. */
+function tryRecoverPage(storage: JournalStorage, pageId: string, scope: RecoveryScope): void {
+  const retryKey = RETRY_KEY_PREFIX + pageId;
+  if (tryWrite(() => recoverPage(storage, pageId, scope))) storage.records.queueDeletion(retryKey);
+  else storage.records.queueWrite(retryKey, true);
+}
+
+export function retryPageRecoveries(storage: JournalStorage, retryKeys: readonly string[]): void {
+  for (const key of retryKeys) {
+    tryRecoverPage(storage, key.slice(RETRY_KEY_PREFIX.length), 'unreadable');
+  }
+}
+
 function recoverEveryPage(storage: JournalStorage, scope: RecoveryScope): void {
   for (const pageId of listPageIds(storage.fileStore, PAGE_FILES_DIRECTORY)) {
-    recoverPage(storage, pageId, scope);
+    tryRecoverPage(storage, pageId, scope);
   }
   for (const pageId of listPageIds(storage.fileStore, TOMBSTONES_DIRECTORY)) {
     tryWrite(() => applyTombstones(storage, pageId));

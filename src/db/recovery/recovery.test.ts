@@ -13,7 +13,7 @@ import {
   replaceStoreContent,
   writeSnapshotFile,
 } from '../../../test/storage-state';
-import { interceptWrites } from '../../../test/write-faults';
+import { FAULT_KINDS, injectFaultAtEachWrite, interceptWrites } from '../../../test/write-faults';
 import { openDatabase } from '../database';
 import { NewerFormatError } from '../format-version';
 import { getEventsKey, getGeometryKey, getGuideParamsKey, getLayerKey, getPageKey } from '../keys';
@@ -99,6 +99,54 @@ describe('at launch', () => {
     openDatabase(interceptWrites(services, onWrite));
 
     expect(onWrite).not.toHaveBeenCalled();
+  });
+});
+
+it.each(FAULT_KINDS)('repeats a recovery after the %s of any write', async (faultKind) => {
+  function createRolledBackServices() {
+    const newServices = createStorageServices();
+    const deletedLayer = storeLayerFixture(newServices, { note: 'Deleted' });
+    const earlierContent = copyStoreContent(newServices);
+    storeLayerFixture(newServices, { note: 'Added' });
+    readJournal(newServices).deleteLayer(deletedLayer);
+    replaceStoreContent(newServices, earlierContent);
+    return newServices;
+  }
+
+  await injectFaultAtEachWrite(faultKind, {
+    createServices: createRolledBackServices,
+    runOperation: openDatabase,
+    verifyStorage(relaunchedServices) {
+      const documents = readPageDocuments(relaunchedServices);
+
+      expect(documents.map(({ layers }) => layers[0].layer.note)).toEqual(['Added']);
+    },
+  });
+});
+
+describe('with an emptied store and an I/O error in one page file', () => {
+  let otherLayer;
+  let readSpy;
+
+  beforeEach(() => {
+    otherLayer = storeLayerFixture(services);
+    services.keyValueStore.eraseAll();
+    const { readText } = services.fileStore;
+    readSpy = jest.spyOn(services.fileStore, 'readText').mockImplementation((path) => {
+      if (path === getPageFilePath(layer.pageId)) throw new Error('input/output error');
+      return readText(path);
+    });
+  });
+
+  it('recovers the other pages', () => {
+    expect(readJournal(services).readLayer(otherLayer.id)).toEqual(otherLayer);
+  });
+
+  it('recovers that page at a later launch', () => {
+    openDatabase(services);
+    readSpy.mockRestore();
+
+    expect(readJournal(services).readLayer(layer.id)).toEqual(layer);
   });
 });
 
