@@ -50,6 +50,20 @@ test('one stroke at a time adds to the guide at each step, until it is whole', a
   await expect(paths).toHaveCount(totalPathCount);
 });
 
+test('a custom feeling of 30 characters fits its chip on a narrow phone', async ({ page }) => {
+  const label = 'Supercalifragilisticexpialidoc';
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await tapControl(page, 'New', 'tab');
+  await tapControl(page, 'Your own word');
+
+  await page.getByRole('textbox', { name: 'Word' }).fill(label);
+  await tapControl(page, 'Save');
+
+  const chip = page.getByRole('checkbox', { name: label });
+  expect(await chip.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});
+
 const PRINT_CASES = [
   { format: 'aSeries', orientation: 'portrait', regionCode: 'US', expectedSizePt: [595, 842] },
   { format: 'aSeries', orientation: 'landscape', regionCode: 'GB', expectedSizePt: [842, 595] },

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 // React Native's own ScrollView does not scroll sideways inside a bottom sheet on Android.
@@ -18,12 +18,16 @@ export function PromptFilterBar({ filter, onSelect }: PromptFilterBarProps) {
   const { t } = useTranslation();
   const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef<ScrollView>(null);
-  const chipOffsets = useRef(new Map<PromptFilter, number>());
+  const [chipOffsets, setChipOffsets] = useState<Partial<Record<PromptFilter, number>>>({});
+  const scrollOffset = Math.max(0, (chipOffsets[filter] ?? 0) - SELECTED_CHIP_INSET_PT);
 
   useEffect(() => {
-    const x = Math.max(0, (chipOffsets.current.get(filter) ?? 0) - SELECTED_CHIP_INSET_PT);
-    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [filter, isMotionReduced]);
+    scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
+
+  function storeChipOffset(value: PromptFilter, offset: number): void {
+    setChipOffsets((offsets) => ({ ...offsets, [value]: offset }));
+  }
 
   return (
     <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
@@ -31,7 +35,7 @@ export function PromptFilterBar({ filter, onSelect }: PromptFilterBarProps) {
         {PROMPT_FILTERS.map((value) => (
           <View
             key={value}
-            onLayout={(event) => chipOffsets.current.set(value, event.nativeEvent.layout.x)}
+            onLayout={(event) => storeChipOffset(value, event.nativeEvent.layout.x)}
           >
             <Chip
               role="radio"

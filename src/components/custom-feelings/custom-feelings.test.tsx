@@ -133,12 +133,12 @@ describe('removing', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(18);
   });
 
-  it('leaves the feeling in the grid of a layer that uses it, even when deselected', async () => {
+  it('still offers the feeling in Edit for a layer that uses it, even when deselected', async () => {
     const { services, feelingId } = storeFeelingFixture({ isRemoved: true });
-    storeLayerFixture(services, { draftStep: 'reflection', feelingsAfter: [feelingId] });
+    storeLayerFixture(services, { feelingsBefore: [feelingId] });
     await renderApp(services);
-    await pressControl(/Resume/);
-    await pressControl(/^Now/);
+    await pressControl('Thursday evening');
+    await pressControl('Edit');
 
     await pressControl('Ilusión', 'checkbox');
 

@@ -18,6 +18,8 @@ export function useFeelingForm(feeling: CustomFeeling | undefined) {
   const [elements, setElements] = useState(feeling?.elements ?? [...ELEMENT_TYPES]);
 
   const label = normalizeSingleLine(text);
+  // Also true for a pasted label that has only invisible characters.
+  const isBlank = areFeelingLabelsEqual(label, '');
   // An unchanged label stays valid when a restore or another language has given it a duplicate.
   const duplicateId = areFeelingLabelsEqual(label, initialText)
     ? undefined
@@ -45,7 +47,7 @@ export function useFeelingForm(feeling: CustomFeeling | undefined) {
         ? undefined
         : { label: getFeelingLabel(duplicateId), isRemoved: removedDuplicate !== undefined },
     hasUnsavedText: label !== initialText,
-    canSave: label !== '' && isWithinLength(text, MAX_LABEL_LENGTH) && !isRenamedToDuplicate,
+    canSave: !isBlank && isWithinLength(text, MAX_LABEL_LENGTH) && !isRenamedToDuplicate,
     setText,
     setElements,
     saveFeeling,

@@ -42,5 +42,7 @@ const styles = StyleSheet.create((theme) => ({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: theme.spacing[5],
+    // Fits three buttons on one line of a narrow phone.
+    marginHorizontal: -theme.spacing[4],
   },
 }));

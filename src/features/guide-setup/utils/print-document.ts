@@ -9,7 +9,7 @@ const LETTER_SIZE: PageSize = { widthPt: 612, heightPt: 792 };
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /** Light enough to disappear under a pencil line, and dark enough for regions to print. */
-const PRINT_COLOR = '#A6A6A6';
+const PRINT_COLOR = '#B8B8B8';
 /** Content of the full page height can round up to a second page. Only empty margin is clipped. */
 const CONTENT_HEIGHT_PERCENT = 98;
 
