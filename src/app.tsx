@@ -7,7 +7,9 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLockGate } from './features/app-lock/app-lock-gate';
 import { AppearanceEffects } from './features/appearance/appearance-effects';
+import { BackupCleanup } from './features/backup/backup-cleanup';
 import { ErrorScreen } from './features/error-recovery/error-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import { type Services, ServicesContext } from './services/services';
@@ -28,9 +30,12 @@ export function App({ services }: { services: Services }) {
             <ErrorBoundary FallbackComponent={ErrorScreen}>
               <StoresProvider>
                 <AppearanceEffects />
-                <ErrorBoundary FallbackComponent={ErrorScreen}>
-                  <RootNavigator />
-                </ErrorBoundary>
+                <BackupCleanup />
+                <AppLockGate>
+                  <ErrorBoundary FallbackComponent={ErrorScreen}>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </AppLockGate>
               </StoresProvider>
             </ErrorBoundary>
           </ServicesContext>

@@ -1,0 +1,51 @@
+import type { AppStatus } from '@/services/app-state';
+import type { Services } from '@/services/services';
+import type { LockStore } from './lock-store';
+
+/**
+ * Returns the services for the screens behind the lock, so that no screen has to know about it.
+ * Calls that open a system screen do not trigger the lock, and a locked app reports 'background',
+ * which stops the camera, the timer and Replay.
+ */
+export function createLockAwareServices(services: Services, lockStore: LockStore): Services {
+  const { runSystemScreen } = lockStore.getState();
+  const { camera, deviceAuthentication, imagePicker, reminderScheduler, sharing } = services;
+
+  function getStatus(): AppStatus {
+    const { isLocked, appStatus } = lockStore.getState();
+    return isLocked ? 'background' : appStatus;
+  }
+
+  return {
+    ...services,
+    appState: {
+      ...services.appState,
+      getStatus,
+      subscribe: (listener) => lockStore.subscribe(() => listener(getStatus())),
+    },
+    camera: { ...camera, requestPermission: () => runSystemScreen(camera.requestPermission) },
+    deviceAuthentication: {
+      ...deviceAuthentication,
+      authenticateUser: (promptMessage) =>
+        runSystemScreen(() => deviceAuthentication.authenticateUser(promptMessage)),
+    },
+    filePicker: { pickArchive: () => runSystemScreen(services.filePicker.pickArchive) },
+    imagePicker: {
+      ...imagePicker,
+      takePhoto: () => runSystemScreen(imagePicker.takePhoto),
+      pickPhoto: () => runSystemScreen(imagePicker.pickPhoto),
+    },
+    printer: {
+      printHtml: (html, pageSize) =>
+        runSystemScreen(() => services.printer.printHtml(html, pageSize)),
+    },
+    reminderScheduler: {
+      ...reminderScheduler,
+      requestPermission: () => runSystemScreen(reminderScheduler.requestPermission),
+    },
+    sharing: {
+      ...sharing,
+      shareFile: (path, options) => runSystemScreen(() => sharing.shareFile(path, options)),
+    },
+  };
+}
