@@ -11,6 +11,7 @@ import { browserFilePicker, createBrowserImagePicker } from './services/browser-
 import { browserPrinter } from './services/browser-printer';
 import { createBrowserReminderScheduler } from './services/browser-reminder-scheduler';
 import { createBrowserSharing } from './services/browser-sharing';
+import { BrowserTimePicker } from './services/browser-time-picker';
 import type { StorageMap } from './services/persistent-map';
 
 /**
@@ -45,6 +46,7 @@ export function createPreviewServices(
     reminderScheduler: createBrowserReminderScheduler({
       isBlocked: query.get('notifications') === 'blocked',
     }),
+    TimePicker: BrowserTimePicker,
     appState,
     clock,
     createId: randomUUID,

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { OverlayHost } from '@/components/overlay-host';
 import { AboutScreen } from '@/features/about/about-screen';
 import { LicensesScreen } from '@/features/about/licenses-screen';
@@ -14,6 +15,7 @@ import { WelcomeScreen } from '@/features/onboarding/welcome-screen';
 import { PageDetailScreen } from '@/features/page-detail/page-detail-screen';
 import { PageViewerScreen } from '@/features/page-detail/page-viewer-screen';
 import { ReflectionScreen } from '@/features/reflection/reflection-screen';
+import { ReminderEffects } from '@/features/reminders/reminder-effects';
 import { RemindersScreen } from '@/features/reminders/reminders-screen';
 import { ReplayScreen } from '@/features/replay/replay-screen';
 import { PrivacyScreen } from '@/features/settings/privacy-screen';
@@ -28,11 +30,17 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
   const isMotionReduced = useIsMotionReduced();
   const recordTransition = useOverlayStore((state) => state.recordTransition);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      {isReady && <ReminderEffects />}
       <OverlayHost>
         <Stack.Navigator
           screenListeners={{ focus: recordTransition }}

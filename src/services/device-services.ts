@@ -15,6 +15,7 @@ import { createDeviceReminderScheduler } from './reminder-scheduler';
 import { deviceScreenProtection } from './screen-protection';
 import type { Services } from './services';
 import { createDeviceSharing } from './sharing';
+import { DeviceTimePicker } from './time-picker';
 
 /** Opens no storage: that happens on first use, where a failure reaches an error boundary. */
 export function createDeviceServices(): Services {
@@ -32,6 +33,7 @@ export function createDeviceServices(): Services {
     deviceAuthentication,
     screenProtection: deviceScreenProtection,
     reminderScheduler: createDeviceReminderScheduler(),
+    TimePicker: DeviceTimePicker,
     appState: deviceAppState,
     clock: systemClock,
     createId: randomUUID,

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { type ComponentType, createContext, use } from 'react';
 import type { AppStateService } from './app-state';
 import type { CameraService } from './camera/camera';
 import type { Clock } from './clock';
@@ -12,6 +12,7 @@ import type { Printer } from './printer';
 import type { ReminderScheduler } from './reminder-scheduler';
 import type { ScreenProtection } from './screen-protection';
 import type { Sharing } from './sharing';
+import type { TimePickerProps } from './time-picker';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export type Services = {
@@ -26,6 +27,7 @@ export type Services = {
   deviceAuthentication: DeviceAuthentication;
   screenProtection: ScreenProtection;
   reminderScheduler: ReminderScheduler;
+  TimePicker: ComponentType<TimePickerProps>;
   appState: AppStateService;
   clock: Clock;
   /** Returns a random UUID. */

@@ -20,6 +20,7 @@ export function createTestServices(overrides = {}) {
     },
     screenProtection: { setEnabled: jest.fn(async () => {}) },
     reminderScheduler: createTestReminderScheduler(),
+    TimePicker: jest.fn(() => null),
     appState: createTestAppState(),
     ...overrides,
   };
