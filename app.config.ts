@@ -4,6 +4,7 @@ import { version } from './package.json';
 /** The development variant can reach Metro, and installs beside the release with its own data. */
 const IS_DEVELOPMENT = process.env.APP_VARIANT === 'development';
 const APPLICATION_ID = IS_DEVELOPMENT ? 'app.onionskin.journal.dev' : 'app.onionskin.journal';
+const IMAGE_DIRECTORY = './src/assets/images';
 
 const PERMISSION_TEXTS = {
   en: {
@@ -56,6 +57,7 @@ const config: ExpoConfig = {
   slug: 'onionskin',
   version,
   platforms: ['ios', 'android'],
+  icon: `${IMAGE_DIRECTORY}/icon.png`,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
@@ -74,6 +76,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: `${IMAGE_DIRECTORY}/adaptive-icon.png`,
+      monochromeImage: `${IMAGE_DIRECTORY}/monochrome-icon.png`,
+      backgroundColor: '#000000',
+    },
     // Direct transfer to a new phone stays enabled.
     allowBackup: false,
     blockedPermissions: IS_DEVELOPMENT
@@ -90,6 +97,16 @@ const config: ExpoConfig = {
     ],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    ['expo-notifications', { icon: `${IMAGE_DIRECTORY}/notification-icon.png`, color: '#C09040' }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${IMAGE_DIRECTORY}/splash-icon.png`,
+        imageWidth: 180,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
   ],
 };
 
