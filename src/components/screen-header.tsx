@@ -10,10 +10,12 @@ type ScreenHeaderProps = {
   caption?: string;
   /** An icon button, opposite Back. */
   action?: ReactNode;
+  /** Replaces closing the screen, for a screen with steps of its own. */
+  onBack?(): void;
 };
 
 /** The bar at the top of a stack screen. */
-export function ScreenHeader({ caption, action }: ScreenHeaderProps) {
+export function ScreenHeader({ caption, action, onBack }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -24,7 +26,11 @@ export function ScreenHeader({ caption, action }: ScreenHeaderProps) {
 
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={goBack} />
+      <IconButton
+        icon="chevron-back"
+        accessibilityLabel={t('common.back')}
+        onPress={onBack ?? goBack}
+      />
       <Typography variant="label" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
         {caption}
       </Typography>

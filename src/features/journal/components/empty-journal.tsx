@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -5,6 +6,7 @@ import { PaperStackIllustration } from './paper-stack-illustration';
 
 export function EmptyJournal({ onStartPage }: { onStartPage(): void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <EmptyState
@@ -13,6 +15,11 @@ export function EmptyJournal({ onStartPage }: { onStartPage(): void }) {
       illustration={<PaperStackIllustration />}
     >
       <Button label={t('journal.empty.action')} onPress={onStartPage} />
+      <Button
+        variant="link"
+        label={t('onboarding.open')}
+        onPress={() => navigation.navigate('Welcome')}
+      />
     </EmptyState>
   );
 }
