@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { packages } from '../../package-lock.json';
-import { PROJECT_ROOT } from './expo-cli';
+import { PROJECT_ROOT } from '../../scripts/expo-cli';
 
 const PERMISSION_PATTERN = /<uses-permission[^>]*android:name="([^"]+)"/g;
 

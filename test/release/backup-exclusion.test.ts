@@ -1,6 +1,6 @@
 import { cpSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { PROJECT_ROOT, runExpoCli } from './expo-cli';
+import { PROJECT_ROOT, runExpoCli } from '../../scripts/expo-cli';
 
 /** Inside the project, so that packages resolve, but apart from a developer's own ios/. */
 const PREBUILD_DIRECTORY = path.join(PROJECT_ROOT, 'output/prebuild');

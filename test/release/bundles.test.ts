@@ -1,7 +1,9 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { runExpoCli } from './expo-cli';
+import licenses from '@/features/about/data/licenses.json';
+import { listBundledPackages } from '../../scripts/bundled-packages';
+import { runExpoCli } from '../../scripts/expo-cli';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
@@ -46,6 +48,14 @@ describe.each(['ios', 'android'])('%s bundle', (platform) => {
     const developmentPattern = /^\/(dev|test|e2e|bench|scripts)\/|^\/src\/.*\.test\./;
 
     expect(sources.filter((source) => developmentPattern.test(source))).toEqual([]);
+  });
+
+  it('holds only packages that the Licences page lists', () => {
+    const listedNames = licenses.packages.map(({ name }) => name);
+
+    const bundledNames = Array.from(listBundledPackages(sources).keys());
+
+    expect(bundledNames.filter((name) => !listedNames.includes(name))).toEqual([]);
   });
 
   it('holds no library of the browser preview', () => {

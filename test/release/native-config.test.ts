@@ -1,5 +1,5 @@
+import { introspectConfig } from '../../scripts/expo-cli';
 import { listBlockedPermissions, listMergedPermissions } from './android-permissions';
-import { introspectConfig } from './expo-cli';
 
 const config = introspectConfig();
 
