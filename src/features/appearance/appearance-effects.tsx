@@ -3,16 +3,27 @@ import { StatusBar } from 'expo-status-bar';
 import i18next from 'i18next';
 import { useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { UnistylesRuntime } from 'react-native-unistyles';
 import { selectLanguage } from '@/i18n/language';
 import { useSetting } from '@/store/stores';
 import { THEMES } from '@/styles/themes';
+import { useSystemHighContrast } from './use-system-high-contrast';
 
-/** Applies the theme and language from Settings and the system to the whole app. */
+function useThemeName(): keyof typeof THEMES {
+  const preference = useSetting('theme');
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const isSystemHighContrast = useSystemHighContrast();
+  const isHighContrast = useSetting('isHighContrastEnabled') || isSystemHighContrast;
+
+  const scheme = preference === 'system' ? systemScheme : preference;
+  return isHighContrast ? `${scheme}HighContrast` : scheme;
+}
+
+/** Applies the theme, motion and language from Settings and the system to the whole app. */
 export function AppearanceEffects() {
-  const themePreference = useSetting('theme');
-  const systemThemeName = useColorScheme() === 'light' ? 'light' : 'dark';
-  const themeName = themePreference === 'system' ? systemThemeName : themePreference;
+  const themeName = useThemeName();
+  const isReducedMotionEnabled = useSetting('isReducedMotionEnabled');
   const language = selectLanguage(useSetting('language'), useLocales());
 
   useLayoutEffect(() => {
@@ -24,5 +35,10 @@ export function AppearanceEffects() {
     if (i18next.language !== language) i18next.changeLanguage(language);
   }, [language]);
 
-  return <StatusBar style={THEMES[themeName].isDark ? 'light' : 'dark'} />;
+  return (
+    <>
+      <StatusBar style={THEMES[themeName].isDark ? 'light' : 'dark'} />
+      {isReducedMotionEnabled && <ReducedMotionConfig mode={ReduceMotion.Always} />}
+    </>
+  );
 }
