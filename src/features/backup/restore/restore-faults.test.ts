@@ -68,20 +68,14 @@ describe.each(FAULT_KINDS)('after a write %s during a restore', (faultKind) => {
     });
   }
 
-  it('each layer is whole, in its local or its archived version', async () => {
-    const versions = [createLocalServices(), createArchivedServices()].flatMap(readWholeLayers);
-
-    await injectFaults((services) => {
-      expect(versions).toEqual(expect.arrayContaining(readWholeLayers(services)));
-    });
-  });
-
-  it('no local layer is lost', async () => {
+  it('each layer survives whole, in its local or its archived version', async () => {
     const localEntries = readJournal(createLocalServices()).listLayerEntries();
+    const versions = [createLocalServices(), createArchivedServices()].flatMap(readWholeLayers);
 
     await injectFaults((services) => {
       const entries = readJournal(services).listLayerEntries();
       expect(entries).toEqual(expect.arrayContaining(localEntries));
+      expect(versions).toEqual(expect.arrayContaining(readWholeLayers(services)));
     });
   });
 
