@@ -98,6 +98,16 @@ export async function setAppStatus(services, status) {
   await advanceTime(0);
 }
 
+/** Returns the page's corners in the viewport as "x,y", clockwise from its top left. */
+export function getMarkedCorners() {
+  const [pathData] = getAnimatedPathData('corner-marks');
+  // Each mark is "M end L corner L end".
+  return pathData
+    .split('M')
+    .slice(1)
+    .map((mark) => mark.split('L')[1]);
+}
+
 /** Returns the path data that Reanimated has set on each path with `testID`. */
 export function getAnimatedPathData(testID = 'guide-path') {
   return screen.UNSAFE_root.findAll(

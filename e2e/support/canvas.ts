@@ -13,17 +13,24 @@ export async function startDrawing(page, mode) {
   await expect(page.getByTestId('guide-path').last()).toBeVisible();
 }
 
+/** Returns the page coordinates of the centre of a button or handle. */
+export async function getButtonCenter(page, name) {
+  const { x, y, width, height } = await page.getByRole('button', { name }).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** Returns the largest distance from a corner of the simulated sheet to its mark, in points. */
 export function measureCornerError(page) {
   return page.evaluate(() => {
     const preview = document.querySelector('[data-testid="camera-preview"]');
-    const { width, height } = preview.getBoundingClientRect();
-    const pathData = document.querySelector('[data-testid="corner-marks"]').getAttribute('d');
+    const { left, top, width, height } = preview.getBoundingClientRect();
+    const path = document.querySelector('[data-testid="corner-marks"]');
     // Each mark is "M end L corner L end".
-    const marks = pathData.split('M').slice(1);
+    const marks = path.getAttribute('d').split('M').slice(1);
     const errors = JSON.parse(preview.dataset.sheetCorners).map((corner, index) => {
-      const [x, y] = marks[index].split('L')[1].split(',').map(Number);
-      return Math.hypot(corner.x * width - x, corner.y * height - y);
+      const coordinates = marks[index].split('L')[1].split(',').map(Number);
+      const { x, y } = new DOMPoint(...coordinates).matrixTransform(path.getScreenCTM());
+      return Math.hypot(left + corner.x * width - x, top + corner.y * height - y);
     });
     return Math.max(...errors);
   });

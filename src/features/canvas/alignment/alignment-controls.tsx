@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useHaptics } from '@/hooks/use-haptics';
-import { useCanvas, useControlsStore, useSessionStore } from '../canvas-context';
+import { useAlignmentStore, useCanvas, useControlsStore, useSessionStore } from '../canvas-context';
 import { ToolButton } from '../controls/tool-button';
 import { ToolPanel } from '../controls/tool-panel';
 import { TurnSheetButton } from '../live/turn-sheet-button';
-import { AlignmentSliders } from './alignment-sliders';
+import { OverlayOpacitySlider, OverlayTransformSliders } from './alignment-sliders';
 
 export function AlignmentControls() {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function AlignmentControls() {
   const { alignmentStore, liveStore } = useCanvas();
   const mode = useSessionStore((state) => state.mode);
   const openPanel = useControlsStore((state) => state.openPanel);
-  const isSettingPoints = useControlsStore((state) => state.panel === 'referencePoints');
+  const hasManualPoints = useAlignmentStore((state) => state.hasManualReferencePoints);
 
   function handleAutoAlignPress(): void {
     playHaptic('selection');
@@ -22,7 +22,7 @@ export function AlignmentControls() {
 
   return (
     <ToolPanel
-      hint={t(`alignment.hints.${isSettingPoints ? 'referencePoints' : mode}`)}
+      hint={t(`alignment.hints.${mode}.${hasManualPoints ? 'manualPoints' : 'defaultPoints'}`)}
       finishLabel={t('alignment.finish')}
       tools={
         <>
@@ -32,10 +32,9 @@ export function AlignmentControls() {
             onPress={handleAutoAlignPress}
           />
           <ToolButton
-            icon={isSettingPoints ? 'pin' : 'pin-outline'}
-            label={t('alignment.setPoints')}
-            isChecked={isSettingPoints}
-            onPress={() => openPanel(isSettingPoints ? 'alignment' : 'referencePoints')}
+            icon="location-outline"
+            label={t('alignment.points.open')}
+            onPress={() => openPanel('referencePoints')}
           />
           {mode === 'live' && <TurnSheetButton />}
           <ToolButton
@@ -46,7 +45,18 @@ export function AlignmentControls() {
         </>
       }
     >
-      <AlignmentSliders />
+      <OverlayOpacitySlider />
+      <OverlayTransformSliders />
+    </ToolPanel>
+  );
+}
+
+export function ReferencePointControls() {
+  const { t } = useTranslation();
+
+  return (
+    <ToolPanel hint={t('alignment.points.hint')} finishLabel={t('alignment.points.finish')}>
+      <OverlayOpacitySlider />
     </ToolPanel>
   );
 }

@@ -5,12 +5,29 @@ import { SCALE_RANGE } from '../stage/guide-transform';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** The previous layer's opacity, scale and rotation. */
-export function AlignmentSliders() {
+export function OverlayOpacitySlider() {
   const { t } = useTranslation();
-  const { setOverlayOpacity, updateOverlayTransform, saveAlignment } =
-    useCanvas().alignmentStore.getState();
   const opacity = useAlignmentStore((state) => state.overlayOpacity);
+  const setOverlayOpacity = useAlignmentStore((state) => state.setOverlayOpacity);
+
+  return (
+    <SliderRow
+      label={t('common.opacity')}
+      accessibilityLabel={t('alignment.opacityLabel')}
+      valueText={t('common.percent', { value: Math.round(opacity * 100) })}
+      value={opacity}
+      minimum={0}
+      maximum={1}
+      step={0.01}
+      accessibilityStep={0.1}
+      onChange={setOverlayOpacity}
+    />
+  );
+}
+
+export function OverlayTransformSliders() {
+  const { t } = useTranslation();
+  const { updateOverlayTransform, saveAlignment } = useCanvas().alignmentStore.getState();
   const scale = useAlignmentStore((state) => state.overlayTransform.scale);
   const degrees = useAlignmentStore(
     (state) => state.overlayTransform.rotation / RADIANS_PER_DEGREE,
@@ -18,17 +35,6 @@ export function AlignmentSliders() {
 
   return (
     <>
-      <SliderRow
-        label={t('common.opacity')}
-        accessibilityLabel={t('alignment.opacityLabel')}
-        valueText={t('common.percent', { value: Math.round(opacity * 100) })}
-        value={opacity}
-        minimum={0}
-        maximum={1}
-        step={0.01}
-        accessibilityStep={0.1}
-        onChange={setOverlayOpacity}
-      />
       {/* The track is logarithmic, which puts 100% at its centre. */}
       <SliderRow
         label={t('alignment.scale')}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { AlignmentControls } from '../alignment/alignment-controls';
+import { AlignmentControls, ReferencePointControls } from '../alignment/alignment-controls';
 import { AlignmentPositionControls } from '../alignment/alignment-position-controls';
 import { useControlsStore } from '../canvas-context';
 import { CameraSetupSheet } from '../live/camera-setup-sheet';
@@ -29,8 +29,9 @@ function PanelContent({ panel }: { panel: Exclude<ControlPanel, 'folded'> }) {
     case 'magnification':
       return <MagnificationControls />;
     case 'alignment':
-    case 'referencePoints':
       return <AlignmentControls />;
+    case 'referencePoints':
+      return <ReferencePointControls />;
     case 'alignmentPosition':
       return <AlignmentPositionControls />;
   }

@@ -7,8 +7,8 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useControlsStore } from '../canvas-context';
 import { ToolButton, ToolRow } from './tool-button';
 
-/** Taller content scrolls, so that the stage stays the largest part of a small screen. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.28;
+/** Taller content scrolls, so that large text leaves room for the stage. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
 
 type ToolPanelProps = PropsWithChildren<{
   hint: string;
@@ -21,7 +21,7 @@ type ToolPanelProps = PropsWithChildren<{
 /** Replaces the drawing controls during one task, so that the whole stage stays in view. */
 export function ToolPanel({ hint, tools, finishLabel, children }: ToolPanelProps) {
   const { t } = useTranslation();
-  const openPanel = useControlsStore((state) => state.openPanel);
+  const closePanel = useControlsStore((state) => state.closePanel);
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   useAnnouncement(hint);
 
@@ -42,7 +42,7 @@ export function ToolPanel({ hint, tools, finishLabel, children }: ToolPanelProps
           label={t('canvas.position.labels.close')}
           accessibilityLabel={finishLabel}
           isAccented
-          onPress={() => openPanel('drawing')}
+          onPress={closePanel}
         />
       </ToolRow>
     </>

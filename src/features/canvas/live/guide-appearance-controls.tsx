@@ -45,5 +45,5 @@ export function GuideAppearanceControls() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  choices: { gap: theme.spacing[2], paddingTop: theme.spacing[1] },
+  choices: { gap: theme.spacing[2], paddingVertical: theme.spacing[2] },
 }));

@@ -3,7 +3,8 @@ import { createScriptedCamera } from '../../../../dev/camera/scripted-camera';
 import { TILTED_SHEET_CORNERS } from '../../../../dev/camera/scripted-tracker';
 import {
   emitPose,
-  getAnimatedPathData,
+  getMarkedCorners,
+  layOutStage,
   openCanvas,
   setAppStatus,
 } from '../../../../test/canvas-steps';
@@ -20,18 +21,32 @@ async function openLiveCanvas(cameraOptions = {}) {
 const queryStaticOffer = () => screen.queryByRole('button', { name: 'Switch to Static' });
 const isCameraOn = (services) => services.camera.getPreviewProps() !== null;
 
-it('draws the corner marks on the tracked corners', async () => {
-  await openLiveCanvas();
+it.each([
+  [
+    '3:4',
+    { width: 300, height: 400 },
+    ['36.00,52.00', '243.00,40.00', '276.00,340.00', '39.00,356.00'],
+  ],
+  [
+    'tall',
+    { width: 390, height: 700 },
+    ['46.80,67.60', '315.90,52.00', '358.80,442.00', '50.70,462.80'],
+  ],
+  [
+    'wide',
+    { width: 320, height: 200 },
+    ['18.00,26.00', '121.50,20.00', '138.00,170.00', '19.50,178.00'],
+  ],
+])(
+  'draws the corner marks on the tracked corners in a %s stage',
+  async (_, stageSize, expectedCorners) => {
+    await openLiveCanvas();
 
-  const [pathData] = getAnimatedPathData('corner-marks');
+    await layOutStage(stageSize);
 
-  expect(
-    pathData
-      .split('M')
-      .slice(1)
-      .map((mark) => mark.split('L')[1]),
-  ).toEqual(['36.00,52.00', '243.00,40.00', '276.00,340.00', '39.00,356.00']);
-});
+    expect(getMarkedCorners()).toEqual(expectedCorners);
+  },
+);
 
 it('shows the current tracking status', async () => {
   const { services } = await openLiveCanvas();
@@ -88,10 +103,13 @@ describe('offer of Static', () => {
 });
 
 describe('camera', () => {
-  it('runs only while the app is active', async () => {
+  it.each([
+    ['a call', 'inactive'],
+    ['a locked screen', 'background'],
+  ])('stops during %s and then restarts', async (_, appStatus) => {
     const { services } = await openLiveCanvas();
 
-    await setAppStatus(services, 'background');
+    await setAppStatus(services, appStatus);
     expect(isCameraOn(services)).toBe(false);
 
     await setAppStatus(services, 'active');
@@ -120,6 +138,27 @@ describe('camera', () => {
 
     await setAppStatus(services, 'background');
     services.camera.setPermission('granted');
+    await setAppStatus(services, 'active');
+
+    expect(isCameraOn(services)).toBe(true);
+  });
+
+  it('explains a permission that was revoked in the background', async () => {
+    const { services } = await openLiveCanvas();
+
+    await setAppStatus(services, 'background');
+    services.camera.setPermission('blocked');
+    await setAppStatus(services, 'active');
+
+    expect(screen.getByText('Live needs the camera')).toBeOnTheScreen();
+    expect(isCameraOn(services)).toBe(false);
+  });
+
+  it('restarts on return from a call that made it fail', async () => {
+    const { services } = await openLiveCanvas();
+    act(() => services.camera.failPreview());
+
+    await setAppStatus(services, 'inactive');
     await setAppStatus(services, 'active');
 
     expect(isCameraOn(services)).toBe(true);

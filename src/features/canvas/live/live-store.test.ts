@@ -19,7 +19,7 @@ function rotateSheet(degrees) {
 
 /** Each pose is `[corners, status]`. Returns the page's corners after the last one. */
 function applyPoses(poses, paperAspect = A_SERIES_ASPECT) {
-  const store = createLiveStore({ page: { paperAspect }, layer: {} });
+  const store = createLiveStore({ page: { paperAspect }, layer: {} }, jest.fn());
   for (const [corners, status] of poses) store.getState().applyPose(corners, status);
   return store.getState().sheetCorners;
 }
@@ -79,4 +79,58 @@ it('ignores a movement of less than a pixel', () => {
       [rotateSheet(0.02), 'tracking'],
     ]),
   ).toEqual(UPRIGHT_SHEET);
+});
+
+function createStoreFixture(layer = {}, paperAspect = A_SERIES_ASPECT) {
+  const saveDraft = jest.fn();
+  const { getState } = createLiveStore({ page: { paperAspect }, layer }, saveDraft);
+  return { getState, saveDraft };
+}
+
+describe('manual corners', () => {
+  it('are not moved by a pose', () => {
+    const { getState } = createStoreFixture({ manualCorners: UPRIGHT_SHEET });
+
+    getState().applyPose(rotateSheet(20), 'tracking');
+
+    expect(getState().sheetCorners).toEqual(UPRIGHT_SHEET);
+  });
+
+  it('are replaced by the first pose after a redetection', () => {
+    const { getState } = createStoreFixture({ manualCorners: UPRIGHT_SHEET });
+
+    getState().redetectSheet();
+    getState().applyPose(rotateSheet(20), 'tracking');
+
+    expect(getState().sheetCorners).toEqual(rotateSheet(20));
+  });
+});
+
+describe('turnSheet', () => {
+  const SQUARE_SHEET = createRectangleQuad({ x: 0.1, y: 0.2 }, { width: 0.8, height: 0.6 });
+
+  it.each([
+    ['a half turn on an oblong sheet', UPRIGHT_SHEET, A_SERIES_ASPECT, 2],
+    ['a quarter turn on a square sheet', SQUARE_SHEET, 1, 1],
+    ['a quarter turn of a page that lies across its sheet', UPRIGHT_SHEET, 1 / A_SERIES_ASPECT, 1],
+  ])('saves %s', (_, manualCorners, paperAspect, expectedShift) => {
+    const { getState, saveDraft } = createStoreFixture({ manualCorners }, paperAspect);
+
+    getState().turnSheet();
+
+    expect(saveDraft).toHaveBeenCalledWith({
+      manualCorners: shiftCorners(manualCorners, expectedShift),
+    });
+  });
+
+  it('persists through a loss of the sheet', () => {
+    const { getState } = createStoreFixture();
+    getState().applyPose(UPRIGHT_SHEET, 'tracking');
+
+    getState().turnSheet();
+    getState().applyPose(null, 'lost');
+    getState().applyPose(rotateSheet(10), 'tracking');
+
+    expect(getState().sheetCorners).toEqual(shiftCorners(rotateSheet(10), 2));
+  });
 });

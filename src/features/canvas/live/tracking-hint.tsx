@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/services/services';
-import { useLiveStore } from '../canvas-context';
+import { useControlsStore, useLiveStore } from '../canvas-context';
 import { StatusPill } from '../controls/status-pill';
 import { selectSheetStatus } from './live-store';
 
@@ -17,18 +17,19 @@ type HintedStatus = 'unstable' | 'lost';
 function useHintedStatus(): HintedStatus | null {
   const { clock } = useServices();
   const status = useLiveStore(selectSheetStatus);
+  const isCovered = useControlsStore((state) => state.sheet !== null);
   const [hintedStatus, setHintedStatus] = useState<HintedStatus | null>(null);
   const lastHintMs = useRef({ unstable: -Infinity, lost: -Infinity });
 
   useEffect(() => {
-    if (hintedStatus || (status !== 'unstable' && status !== 'lost')) return;
+    if (hintedStatus || isCovered || (status !== 'unstable' && status !== 'lost')) return;
     if (clock.getMonotonicMs() - lastHintMs.current[status] < MIN_REPEAT_INTERVAL_MS) return;
     const timeoutId = setTimeout(() => {
       lastHintMs.current[status] = clock.getMonotonicMs();
       setHintedStatus(status);
     }, HINT_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [clock, hintedStatus, status]);
+  }, [clock, hintedStatus, isCovered, status]);
 
   useEffect(() => {
     if (!hintedStatus) return;
