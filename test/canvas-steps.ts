@@ -26,6 +26,8 @@ export async function layOutStage(size = STAGE_SIZE) {
 /** Opens the Journal's only draft at its Canvas, and lays the stage out. */
 export async function resumeCanvas() {
   await pressControl(/Resume/);
+  // The card of a page with a complete layer opens Page Detail first.
+  if (screen.queryByRole('button', { name: 'Resume' })) await pressControl('Resume');
   await layOutStage();
 }
 

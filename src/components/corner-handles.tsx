@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
-import { StyleSheet } from 'react-native-unistyles';
 import { moveCorner } from '@/lib/geometry/move-corner';
 import type { Quad, Size } from '@/models/geometry';
 import { CANVAS_COLORS } from '@/styles/canvas-colors';
@@ -39,8 +38,8 @@ export function CornerHandles({
   }
 
   return (
-    <View style={styles.handles}>
-      <View aria-hidden style={styles.outline}>
+    <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Polygon
             points={positions.map(({ x, y }) => `${x},${y}`).join(' ')}
@@ -65,8 +64,3 @@ export function CornerHandles({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  handles: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
-  outline: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
-});

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -17,7 +17,7 @@ const MOVE_ACTIONS = [
   { name: 'down', x: 0, y: 1 },
 ] as const;
 
-type DragHandleProps = PropsWithChildren<{
+type DragHandleProps = {
   accessibilityLabel: string;
   /** The handle's centre in its parent, in points. */
   position: Point;
@@ -25,7 +25,7 @@ type DragHandleProps = PropsWithChildren<{
   onMove(position: Point): void;
   /** Called after each drag or screen reader action. */
   onMoveEnd?(): void;
-}>;
+};
 
 /** A ring that a finger drags and a screen reader moves in steps. It is hollow, to show its target. */
 export function DragHandle({
@@ -34,7 +34,6 @@ export function DragHandle({
   onDragStart,
   onMove,
   onMoveEnd,
-  children,
 }: DragHandleProps) {
   const { t } = useTranslation();
   const [isPressed, setIsPressed] = useState(false);
@@ -83,7 +82,6 @@ export function DragHandle({
         <View style={[styles.ring, isPressed && styles.pressedRing]}>
           <View style={styles.centerDot} />
         </View>
-        {children}
       </View>
     </GestureDetector>
   );
@@ -98,7 +96,6 @@ const styles = StyleSheet.create((theme) => ({
     height: theme.sizes.canvasTouchTarget,
     marginLeft: -theme.sizes.canvasTouchTarget / 2,
     marginTop: -theme.sizes.canvasTouchTarget / 2,
-    pointerEvents: 'auto',
   },
   ring: {
     alignItems: 'center',

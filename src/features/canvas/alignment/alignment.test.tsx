@@ -135,10 +135,11 @@ it('moves the previous layer’s snapshot with the finger', async () => {
 
   await performGesture([{ from: { x: 150, y: 200 }, to: { x: 180, y: 160 } }]);
 
+  // The paper is 265.86 × 376 points, and the snapshot starts at its centre.
   const { transform } = screen.getByTestId('previous-snapshot').props.jestAnimatedStyle.value;
   expect(transform.slice(0, 2)).toEqual([
-    { translateX: expect.closeTo(180) },
-    { translateY: expect.closeTo(160) },
+    { translateX: expect.closeTo(132.93 + 30) },
+    { translateY: expect.closeTo(188 - 40) },
   ]);
 });
 

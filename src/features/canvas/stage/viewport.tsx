@@ -36,8 +36,8 @@ export function Viewport({ aspect, margin = 0, children }: ViewportProps) {
         </View>
       </GestureDetector>
       {/* Outside the detector, so that dragging a handle does not start the stage's gesture. */}
-      <View style={[styles.stageArea, styles.handleArea]}>
-        <View style={[styles.handles, viewportSize]}>
+      <View pointerEvents="box-none" style={[styles.stageArea, styles.handleArea]}>
+        <View pointerEvents="box-none" style={viewportSize}>
           <StageHandles />
         </View>
       </View>
@@ -48,6 +48,5 @@ export function Viewport({ aspect, margin = 0, children }: ViewportProps) {
 const styles = StyleSheet.create({
   stageArea: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
   viewport: { pointerEvents: 'box-only' },
-  handleArea: { overflow: 'hidden', pointerEvents: 'box-none' },
-  handles: { pointerEvents: 'box-none' },
+  handleArea: { overflow: 'hidden' },
 });
