@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { applyEvent } from '@/lib/event-log/apply-event';
-import { INITIAL_GUIDE_STATE } from '@/models/guide';
+import { createTimeline, getReplayFrame } from '@/lib/replay/timeline';
 import { TRANSFORM_EVENT_TYPES } from '@/models/trace-event';
 import { createStores } from '@/store/create-stores';
 import { readJournal, storeLayerFixture } from '../../../../test/fixtures';
@@ -200,8 +199,10 @@ describe('any sequence of actions', () => {
 
     it('replays to the saved guide parameters, with every marker', () => {
       assertSessionProperty(({ events, guideParams, expectedMarkerTimes }) => {
-        expect(guideParams).toMatchObject(events.reduce(applyEvent, INITIAL_GUIDE_STATE));
-        expect(getEventTimes(events, ['marker'])).toEqual(expectedMarkerTimes);
+        const timeline = createTimeline(events);
+
+        expect(guideParams).toMatchObject(getReplayFrame(timeline, timeline.durationMs).guideState);
+        expect(timeline.markerTimesMs).toEqual(expectedMarkerTimes);
       });
     });
 
