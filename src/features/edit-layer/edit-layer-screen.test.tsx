@@ -3,6 +3,7 @@ import { pressCheckboxes } from '../../../test/entry-steps';
 import { failMethod, readJournal, storeLayerFixture } from '../../../test/fixtures';
 import { enterText, pressControl, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services/test-services';
+import { listRenderedSnapshotPaths, takeSnapshot } from '../../../test/snapshot-steps';
 
 let services;
 let layer;
@@ -72,6 +73,16 @@ it('leaves the guide alone when the check-in changes', async () => {
     guideParams,
     layer: { intention: 'drawFreely' },
   });
+});
+
+it('saves text that was typed before a snapshot was added', async () => {
+  enterText('Note', 'A short day.');
+  await takeSnapshot(services);
+
+  await pressControl('Save');
+
+  expect(screen.getByText('A short day.')).toBeOnTheScreen();
+  expect(listRenderedSnapshotPaths()).toContain(readRecords().layer.snapshotPath);
 });
 
 it('cannot be saved without a feeling', async () => {

@@ -9,6 +9,7 @@ import { FieldMessage } from '@/components/field-message';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScreenLayout } from '@/components/screen-layout';
 import { ScreenTitle } from '@/components/screen-title';
+import { SnapshotField } from '@/components/snapshot/snapshot-field';
 import { TextField } from '@/components/text-field';
 import { Typography } from '@/components/typography';
 import { usePageTitle } from '@/hooks/use-page-title';
@@ -42,6 +43,7 @@ export function EditForm({ page, layer, caption }: { page: Page; layer: Layer; c
         returnKeyType="done"
         onChangeText={(titleText) => changeValues({ titleText })}
       />
+      <SnapshotField layer={layer} />
       <Typography role="heading" variant="heading" style={styles.heading}>
         {t('editLayer.before')}
       </Typography>
@@ -49,7 +51,12 @@ export function EditForm({ page, layer, caption }: { page: Page; layer: Layer; c
       <Typography role="heading" variant="heading" style={styles.heading}>
         {t('editLayer.after')}
       </Typography>
-      <ReflectionFields before={values} values={values} onChange={changeValues} />
+      <ReflectionFields
+        before={values}
+        values={values}
+        snapshotPath={layer.snapshotPath}
+        onChange={changeValues}
+      />
       <ConfirmSheet
         title={t('editLayer.discard.title')}
         message={t('editLayer.discard.message')}
