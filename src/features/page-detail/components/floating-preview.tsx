@@ -30,7 +30,7 @@ export function FloatingPreview({ pictureRef, ...previewProps }: FloatingPreview
 
   return (
     <Portal>
-      <View aria-hidden style={styles.preview(topInset)}>
+      <View aria-hidden testID="floating-preview" style={styles.preview(topInset)}>
         <PagePreview {...previewProps} />
       </View>
     </Portal>
