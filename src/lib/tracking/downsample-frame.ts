@@ -8,8 +8,17 @@ export function getDownsampleFactor({ width, height }: RgbaFrame): number {
   return Math.max(1, Math.round(Math.max(width, height) / WORKING_LONG_EDGE_PX));
 }
 
+function assertFrameLength({ width, height, data }: RgbaFrame): void {
+  const byteCount = width * height * 4;
+  if (data.length === byteCount) return;
+  throw new RangeError(
+    `frame.data must have ${byteCount} bytes for ${width} × ${height} pixels, received ${data.length}`,
+  );
+}
+
 /** Averages blocks of `factor` × `factor` pixels. The result's alpha channel is not set. */
 export function downsampleFrame(frame: RgbaFrame, factor: number): RgbaFrame {
+  assertFrameLength(frame);
   if (factor === 1) return frame;
   const source = frame.data;
   const width = Math.floor(frame.width / factor);

@@ -11,7 +11,7 @@ export type LogColor = { luma: number; blueYellow: number; redGreen: number };
 /** One array for each channel of `LogColor`. */
 export type LogColorPlanes = { luma: Int16Array; blueYellow: Int16Array; redGreen: Int16Array };
 
-/** One unit is a brightness change of about 0.4%. Integers are much faster without a JIT. */
+/** One unit is a brightness change of about 0.5%. Integers are much faster without a JIT. */
 const LOG_SCALE = 320;
 
 /** Added before the logarithm, so that it does not amplify sensor noise in dark pixels. */

@@ -11,16 +11,25 @@ import { startTracking, type TrackedSheet } from './track-sheet';
 /** A detected outline must be this much more consistent to replace the one that is being tracked. */
 const MIN_CONSISTENCY_GAIN = 0.05;
 
+/** Another rectangle may be a drawing on the sheet or a board under it, so it needs far more. */
+const OTHER_SHEET_CONSISTENCY_RATIO = 2;
+
 const SHARED_CORNER_DISTANCE_PX = 4;
 const MAX_AREA_RATIO = 1.3;
 
-/** Rules out a rectangle that is drawn on the sheet, and a board under it. */
 function isSameSheet(first: Quad, second: Quad): boolean {
   const hasSharedCorner = first.some(
     (corner, index) => getDistance(corner, second[index]) < SHARED_CORNER_DISTANCE_PX,
   );
   const areaRatio = getSignedArea(first) / getSignedArea(second);
   return hasSharedCorner || Math.max(areaRatio, 1 / areaRatio) < MAX_AREA_RATIO;
+}
+
+function isBetterOutline(frame: RgbaFrame, detectedCorners: Quad, trackedCorners: Quad): boolean {
+  const detectedConsistency = getOutlineConsistency(measureNearbyOutline(frame, detectedCorners));
+  const trackedConsistency = getOutlineConsistency(measureNearbyOutline(frame, trackedCorners));
+  const ratio = isSameSheet(detectedCorners, trackedCorners) ? 1 : OTHER_SHEET_CONSISTENCY_RATIO;
+  return detectedConsistency > ratio * trackedConsistency + MIN_CONSISTENCY_GAIN;
 }
 
 /**
@@ -36,11 +45,5 @@ export function redetectSheet(
   const detectedSheet =
     corners && startTracking(frame, matchCornerOrder(corners, previousCorners ?? corners));
   if (!detectedSheet || !trackedSheet) return detectedSheet;
-  const getConsistency = (sheet: TrackedSheet) =>
-    getOutlineConsistency(measureNearbyOutline(frame, sheet.corners));
-  const isBetter =
-    getConsistency(detectedSheet) > getConsistency(trackedSheet) + MIN_CONSISTENCY_GAIN;
-  return isBetter && isSameSheet(detectedSheet.corners, trackedSheet.corners)
-    ? detectedSheet
-    : null;
+  return isBetterOutline(frame, detectedSheet.corners, trackedSheet.corners) ? detectedSheet : null;
 }

@@ -9,10 +9,10 @@ import { COLOR_SAMPLE_DISTANCE_PX } from './line-segments';
 const SAMPLE_SPACING_PX = 6;
 
 /** Paper inside a gap suggests a faint edge, or another sheet underneath. */
-export const PAPER_EVIDENCE = 0.25;
+export const PAPER_EVIDENCE = 0.42;
 
 /** Bare desk inside a gap shows that the sheet does not reach there. */
-const DESK_EVIDENCE = -0.5;
+const DESK_EVIDENCE = -1.3;
 
 /** A colour that is less like both is something on top, such as a hand, and is no evidence. */
 const MIN_COLOR_SIMILARITY = 0.5;
@@ -26,7 +26,8 @@ function getPointEvidence(line: EdgeLine, position: number, frame: RgbaFrame): n
   const paperSimilarity = getColorSimilarity(color, line.innerColor, line.contrast);
   const deskSimilarity = getColorSimilarity(color, line.outerColor, line.contrast);
   if (Math.max(paperSimilarity, deskSimilarity) < MIN_COLOR_SIMILARITY) return 0;
-  return paperSimilarity > deskSimilarity ? PAPER_EVIDENCE : DESK_EVIDENCE;
+  const evidence = paperSimilarity > deskSimilarity ? PAPER_EVIDENCE : DESK_EVIDENCE;
+  return evidence * Math.abs(paperSimilarity - deskSimilarity);
 }
 
 /** Returns the support, in pixels, to add for the parts of a side that show no edge. */

@@ -13,6 +13,8 @@ export type LineCorner = {
   outgoing: LinePosition;
   /** The evidence that the two lines are not sides of one sheet. */
   penalty: number;
+  /** From 0 when the corner is hidden to 1 when both edges run right up to it. */
+  visibility: number;
 };
 
 /** Perspective can make a right angle look like 30° to 150°. */
@@ -22,17 +24,16 @@ const MAX_DISTANCE_OUTSIDE_FRAME_PX = 50;
 /** Each line must show this much edge on the sheet's side of the corner. */
 const MIN_SUPPORT_PX = 7;
 
-/** Few sheets have a corner with more evidence against it, and dropping it saves much searching. */
-const MAX_PENALTY = 0.9;
-
 /** The desk varies more than the sheet, so the outer colour counts for less. */
-const INNER_MISMATCH_PENALTY = 0.4;
-const OUTER_MISMATCH_PENALTY = 0.16;
+const INNER_MISMATCH_PENALTY = 0.35;
+const OUTER_MISMATCH_PENALTY = 0.2;
 
 /** A sheet's edges end at its corners, while those of tiles and grids continue past them. */
 const OVERSHOOT_PENALTY = 0.6;
 const OVERSHOOT_START_PX = 3;
 const OVERSHOOT_END_PX = 19;
+
+const VISIBILITY_RADIUS_PX = 30;
 
 function getMismatchPenalty(first: EdgeLine, second: EdgeLine): number {
   const contrast = Math.min(first.contrast, second.contrast);
@@ -58,6 +59,16 @@ function getOvershootPenalty(incoming: LinePosition, outgoing: LinePosition): nu
   return (OVERSHOOT_PENALTY * overshoot) / (OVERSHOOT_END_PX - OVERSHOOT_START_PX);
 }
 
+function getVisibility(incoming: LinePosition, outgoing: LinePosition): number {
+  const incomingSupport =
+    incoming.supportBefore -
+    getSupportBefore(incoming.line, incoming.position - VISIBILITY_RADIUS_PX);
+  const outgoingSupport =
+    getSupportBefore(outgoing.line, outgoing.position + VISIBILITY_RADIUS_PX) -
+    outgoing.supportBefore;
+  return Math.min(incomingSupport, outgoingSupport) / VISIBILITY_RADIUS_PX;
+}
+
 function createLinePosition(line: EdgeLine, lineIndex: number, position: number): LinePosition {
   return { line, lineIndex, position, supportBefore: getSupportBefore(line, position) };
 }
@@ -80,7 +91,7 @@ function createCorner(
   if (distanceOutside > MAX_DISTANCE_OUTSIDE_FRAME_PX) return null;
 
   const penalty = getMismatchPenalty(from, to) + getOvershootPenalty(incoming, outgoing);
-  return penalty > MAX_PENALTY ? null : { point, incoming, outgoing, penalty };
+  return { point, incoming, outgoing, penalty, visibility: getVisibility(incoming, outgoing) };
 }
 
 /** Takes each line in both directions, and returns all corners, grouped by `incoming.lineIndex`. */

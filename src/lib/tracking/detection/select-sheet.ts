@@ -7,16 +7,16 @@ import { getGapEvidence, PAPER_EVIDENCE } from './gap-evidence';
 import { getPriorPenalty } from './sheet-prior';
 
 /** A clear sheet has a confidence of about 1, and one under a hand about 0.5. */
-const MIN_CONFIDENCE = 0.32;
+const MIN_CONFIDENCE = 0.35;
 
 const MIN_AREA_FRACTION = 0.045;
 const WEAKEST_SIDE_WEIGHT = 0.13;
 
 /** Prefers a sheet to a rectangle that is drawn on it. */
-const LOG_AREA_WEIGHT = 0.14;
+const LOG_AREA_WEIGHT = 0.18;
 
 /** Prefers a sheet to the darker board or mat under it. */
-const LUMA_WEIGHT = 0.0008;
+const LUMA_WEIGHT = 0.001;
 
 function getEdgeConfidence(sides: Candidate, supportFraction: number): number {
   const weakestSupportFraction = Math.min(...sides.map((side) => side.support / side.length));
@@ -29,7 +29,7 @@ function getEdgeConfidence(sides: Candidate, supportFraction: number): number {
 
 /**
  * Returns null unless the candidate is a sheet with a score above `minScore`. The terms are added
- * from the cheapest to the dearest, and it stops once the rest cannot change that result.
+ * in order of cost, and it stops once the rest cannot change that result.
  */
 function scoreCandidate(sides: Candidate, frame: RgbaFrame, minScore: number) {
   const perimeter = getSum(sides, (side) => side.length);

@@ -1,3 +1,4 @@
+import { getSignedArea } from '@/lib/geometry/polygon';
 import type { Quad, Size } from '@/models/geometry';
 import { getMean } from '../collections';
 import type { EdgeColors } from '../color-difference';
@@ -19,6 +20,9 @@ const FORESHORTENING_LIMIT: SoftLimit = { tolerance: 0.3, slope: 0.3 };
 
 /** People aim the camera at their sheet. The offset is a fraction of the frame's size. */
 const CENTER_OFFSET_LIMIT: SoftLimit = { tolerance: 0.15, slope: 4.5 };
+
+/** Clutter easily forms a small rectangle. The measure is the frame's area ÷ the sheet's area. */
+const INVERSE_AREA_LIMIT: SoftLimit = { tolerance: 8, slope: 0.02 };
 
 /** Most paper is lighter or bluer than the desk. This is the penalty when no side is. */
 const DARK_SHEET_PENALTY = 0.1;
@@ -45,6 +49,7 @@ function getCenterOffset(corners: Quad, { width, height }: Size): number {
 /** Returns how unlike a sheet on a desk a candidate is, in shape, position and colour. */
 export function getPriorPenalty(sides: Candidate, corners: Quad, frameSize: Size): number {
   const { logAspect, skew } = getSheetShape(corners, frameSize);
+  const inverseArea = (frameSize.width * frameSize.height) / getSignedArea(corners);
   const lines = sides.map((side) => side.start.outgoing.line);
   const darkFraction = lines.filter(isDarkerInside).length / lines.length;
   const isBlack =
@@ -52,6 +57,7 @@ export function getPriorPenalty(sides: Candidate, corners: Quad, frameSize: Size
   if (isBlack && Math.abs(logAspect) > DEVICE_MIN_LOG_ASPECT) return Infinity;
   return (
     DARK_SHEET_PENALTY * darkFraction +
+    getLimitPenalty(inverseArea, INVERSE_AREA_LIMIT) +
     getLimitPenalty(skew, SKEW_LIMIT) +
     getLimitPenalty(logAspect, LOG_ASPECT_LIMIT) +
     getLimitPenalty(Math.log(sides[0].length / sides[2].length), FORESHORTENING_LIMIT) +
