@@ -14,8 +14,6 @@ export type StageState = {
   sheetCorners: Quad;
 };
 
-export type StageStore = ReturnType<typeof createStageStore>;
-
 export function createStageStore() {
   return createStore<StageState>()(() => ({
     stageSize: { width: 0, height: 0 },
