@@ -31,8 +31,8 @@ export function ArchiveIllustration({ symbol }: { symbol: ArchiveSymbol }) {
     <View aria-hidden style={styles.container}>
       <Svg width={width} height={height} viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}>
         <G fill={colors.paperBackground} stroke={colors.shadow}>
-          <Rect {...SHEET_RECT} opacity={0.4} transform="rotate(-13 110 190)" />
-          <Rect {...SHEET_RECT} opacity={0.65} transform="rotate(11 110 190)" />
+          <Rect {...SHEET_RECT} opacity={0.4} transform="rotate(-12 110 190) translate(0 8)" />
+          <Rect {...SHEET_RECT} opacity={0.65} transform="rotate(11 110 190) translate(0 6)" />
           <Rect {...SHEET_RECT} />
         </G>
         <Path d={REGION_PATH} fill={colors.accent} fillOpacity={0.35} />
@@ -47,5 +47,5 @@ export function ArchiveIllustration({ symbol }: { symbol: ArchiveSymbol }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { alignItems: 'center', paddingBottom: theme.spacing[2] },
+  container: { alignItems: 'center', paddingVertical: theme.spacing[2] },
 }));
