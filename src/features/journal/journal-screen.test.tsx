@@ -80,7 +80,8 @@ describe('a draft', () => {
     await pressControl('Discard draft');
     await pressControl('Discard');
 
-    expect(services.keyValueStore.listKeys()).toEqual(['formatVersion']);
+    const recordKeys = services.keyValueStore.listKeys().filter((key) => key.includes('/'));
+    expect(recordKeys).toEqual([]);
   });
 
   it('stays when its discarding is cancelled', async () => {
@@ -96,7 +97,9 @@ it.each([
   ['layer', getLayerKey],
 ])('reports an invalid %s record beside the readable pages', async (_recordName, getKey) => {
   storeLayerFixture(services, { feelingsBefore: ['calm'] });
-  services.keyValueStore.set(getKey(storeLayerFixture(services)), '{"id":');
+  // A draft has no recovery file from which its records could be repaired.
+  const draftLayer = storeLayerFixture(services, { draftStep: 'canvas' });
+  services.keyValueStore.set(getKey(draftLayer), '{"id":');
 
   await renderApp(services);
 
