@@ -3,7 +3,7 @@ import sharp from 'sharp';
 export const A_SERIES_ASPECT = 210 / 297;
 
 /** Coloured discs on the sheet. `x` and `y` are fractions of its width and height. */
-export const SHEET_MARKS = [
+const SHEET_MARKS = [
   { x: 0.15, y: 0.12, color: [200, 40, 40] },
   { x: 0.82, y: 0.2, color: [40, 150, 60] },
   { x: 0.85, y: 0.88, color: [40, 70, 200] },
@@ -28,7 +28,7 @@ const ORIENTATION_ENCODINGS = {
 };
 
 /** Maps a fraction of the sheet to a fraction of the photo, through a pinhole camera. */
-export function projectSheetPoint(point, options = {}) {
+function projectSheetPoint(point, options = {}) {
   const { width = 1200, height = 1600, sheetAspect = A_SERIES_ASPECT } = options;
   const { tilt = 0.5, roll = 0.12, focalLengthRatio = 0.75 } = options;
   const x = point.x - 0.5;

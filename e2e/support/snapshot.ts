@@ -5,11 +5,11 @@ import { tapControl } from './test';
 const PROCESSING_TIMEOUT_MS = 30_000;
 
 /** Goes from Reflection or Edit to the Crop screen, with the image file in `buffer`. */
-export async function choosePhoto(page, buffer, mimeType = 'image/jpeg') {
+export async function choosePhoto(page, buffer) {
   await page.getByRole('button', { name: /^(Take|Retake) snapshot$/ }).tap();
   const fileChooser = page.waitForEvent('filechooser');
   await tapControl(page, 'Choose a photo');
-  await (await fileChooser).setFiles({ name: 'photo', mimeType, buffer });
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 /** Goes from the Crop screen back to Reflection or Edit, with the snapshot stored. */

@@ -71,6 +71,16 @@ it('reports a cancellation', async () => {
   expect(await deviceImagePicker.pickPhoto()).toEqual({ status: 'cancelled' });
 });
 
+it.each([
+  [12_000, 9000, 'picked'],
+  [16_320, 12_240, 'tooLarge'],
+])('reports a photo of %d × %d px as %s', async (width, height, expectedStatus) => {
+  const assets = [{ uri: 'file:///photo.jpg', width, height }];
+  ExpoImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+
+  expect((await deviceImagePicker.pickPhoto()).status).toBe(expectedStatus);
+});
+
 it('returns the URI of a pending photo', async () => {
   ExpoImagePicker.getPendingResultAsync.mockResolvedValue(PICKED_RESULT);
 

@@ -13,27 +13,34 @@ export type SnapshotSource = {
   reportLoadError(): void;
 };
 
+type SnapshotLayer = Pick<Layer, 'snapshotPath'>;
+
 /** A thumbnail that is 'missing' or 'damaged' is regenerated, once. */
 type FileStatus = 'stored' | 'missing' | 'damaged' | 'regenerated' | 'unusable';
 
-function readFileStatus(fileStore: FileStore, snapshotPath?: string, path?: string): FileStatus {
+function readFileStatus(
+  fileStore: FileStore,
+  { snapshotPath }: SnapshotLayer,
+  path?: string,
+): FileStatus {
   if (!snapshotPath || !path || !fileStore.hasFile(snapshotPath)) return 'unusable';
   return fileStore.hasFile(path) ? 'stored' : 'missing';
 }
 
 /** Returns `null` when the layer has no snapshot, or its file is missing or has failed to load. */
 export function useSnapshotSource(
-  { snapshotPath }: Pick<Layer, 'snapshotPath'>,
+  layer: SnapshotLayer,
   resolution: SnapshotResolution = 'full',
 ): SnapshotSource | null {
   const services = useServices();
   const { fileStore } = services;
+  const { snapshotPath } = layer;
   const isThumbnail = resolution === 'thumbnail';
   const path = snapshotPath && isThumbnail ? getThumbnailPath(snapshotPath) : snapshotPath;
 
   const initialStatus = useMemo(
-    () => readFileStatus(fileStore, snapshotPath, path),
-    [fileStore, snapshotPath, path],
+    () => readFileStatus(fileStore, layer, path),
+    [fileStore, layer, path],
   );
   // A recycled list row keeps its state, so an update names the path that it applies to.
   const [update, setUpdate] = useState<{ path?: string; status: FileStatus }>();

@@ -8,6 +8,7 @@ import {
   type Skia,
 } from '@shopify/react-native-skia';
 import { createHomography } from '@/lib/geometry/homography';
+import { copyColorProfile } from '@/lib/snapshot/color-profile';
 import { convertToPixels, WHOLE_IMAGE_CORNERS } from '@/lib/snapshot/crop-geometry';
 import { limitImageSize } from '@/lib/snapshot/image-size';
 import type { Quad, Size } from '@/models/geometry';
@@ -39,8 +40,12 @@ function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
-function encodeJpeg(image: SkImage): Uint8Array {
-  return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+/**
+ * A native surface has no colour space, so its pixels are still in the source's. Without the
+ * source's profile, a Display P3 photo would look faded.
+ */
+function encodeJpeg(image: SkImage, sourceBytes: Uint8Array): Uint8Array {
+  return copyColorProfile(sourceBytes, image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY));
 }
 
 function readFrame(image: SkImage): RgbaFrame {
@@ -85,14 +90,14 @@ export function createSkiaRenderer(skia: typeof Skia): ImageRenderer {
         corners,
         samplingModes: [FilterMode.Linear, MipmapMode.None],
         getSize: () => size,
-        readResult: encodeJpeg,
+        readResult: (image) => encodeJpeg(image, bytes),
       }),
     resizeImage: (bytes, maxEdgePx) =>
       renderImage(bytes, {
         corners: WHOLE_IMAGE_CORNERS,
         samplingModes: SAMPLING_MODES.average,
         getSize: (sourceSize) => limitImageSize(sourceSize, maxEdgePx),
-        readResult: encodeJpeg,
+        readResult: (image) => encodeJpeg(image, bytes),
       }),
     readPixels: (bytes, maxEdgePx, sampling) =>
       renderImage(bytes, {
