@@ -253,6 +253,18 @@ describe('a photo taken while the app was killed', () => {
     expect(listRenderedSnapshotPaths()).toContain(getThumbnailPath(snapshotPath));
   });
 
+  it('reaches the Edit screen that requested it', async () => {
+    const services = await openReflection();
+    await pressControl('Save');
+    await pressControl('Edit');
+    await killAppInCamera(services);
+
+    await relaunchApp(services);
+    await pressControl('Use snapshot');
+
+    expect(screen.getByRole('button', { name: 'Retake snapshot' })).toBeOnTheScreen();
+  });
+
   it('is read only once the app is active', async () => {
     const services = await openReflection();
     await killAppInCamera(services);

@@ -74,7 +74,7 @@ describe('straightens to within 1% of the sheet width', () => {
     expect(await measureMarkError(snapshot, 1)).toBeLessThan(0.01);
   });
 
-  it.each([1, 2, 3])('a photo that needs %d turns', async (turnCount) => {
+  it.each([1, 2, 3])('a photo turned by %d × 90°', async (turnCount) => {
     const uprightPhoto = await createSheetPhoto({ width: 600, height: 800 });
     const photo = await sharp(uprightPhoto)
       .rotate(-90 * turnCount)
