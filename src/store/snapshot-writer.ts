@@ -6,6 +6,7 @@ import {
   type SnapshotImages,
   writeSnapshotFiles,
 } from '@/db/snapshot-files';
+import { tryWrite } from '@/db/try-write';
 import type { Services } from '@/services/services';
 import type { Stores } from './create-stores';
 
@@ -35,12 +36,9 @@ export function createSnapshotWriter(
     if (!draft || draft.isStored) endSnapshotChange(fileStore, layerId);
   }
 
+  /** After a failure the change's marker remains, so the next call tries again. */
   function deleteUnreferencedFiles(): void {
-    try {
-      listSnapshotChanges(fileStore).forEach(finishChange);
-    } catch {
-      // The change's marker remains, so the next call tries again.
-    }
+    tryWrite(() => listSnapshotChanges(fileStore).forEach(finishChange));
   }
 
   /** `null` removes the snapshot. Throws on failure, with the layer and its files unchanged. */

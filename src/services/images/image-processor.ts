@@ -2,7 +2,7 @@ import type { Quad, Size } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
 
 /** An upright image of at most `MAX_SNAPSHOT_EDGE_PX`, without EXIF data. */
-export type CroppedPhoto = {
+type CroppedPhoto = {
   /** A temporary file that holds `bytes`. */
   uri: string;
   bytes: Uint8Array;
