@@ -28,9 +28,7 @@ test.beforeEach(async ({ page }) => {
   await tapControl(page, 'Done');
 });
 
-test('a sideways photo is straightened, and is in the journal after a reload', async ({
-  page,
-}) => {
+test('a sideways photo is straightened, and is in the journal after a reload', async ({ page }) => {
   await takeSnapshot(page, await createSheetPhoto({ orientation: 6 }));
   await tapControl(page, 'Save');
   await tapControl(page, 'Back');

@@ -14,6 +14,8 @@ const SHADOW_BRIGHTNESS = 0.6;
 const MARGIN_FRACTION = 0.03;
 /** A colour that covers less of the image is noise. */
 const MIN_AREA_FRACTION = 0.001;
+/** Bounds the clustering time for a photo with thousands of colours. */
+const MAX_CELL_COUNT = 256;
 /** A background with a higher CIELCh chroma is paint or coloured paper, and is suggested too. */
 const MAX_PLAIN_PAPER_CHROMA = 30;
 
@@ -74,9 +76,13 @@ function isShade(color: Rgb, baseColor: Rgb): boolean {
 function clusterPigments(cells: ColorCluster[], paperColor: Rgb): ColorCluster[] {
   const getWeight = ({ color, pixelCount }: ColorCluster) =>
     pixelCount * Math.hypot(...subtractColors(color, paperColor)) ** 2;
+  const weightedCells = cells
+    .map((cell) => ({ cell, weight: getWeight(cell) }))
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, MAX_CELL_COUNT);
   const clusters: ColorCluster[] = [];
 
-  for (const cell of [...cells].sort((first, second) => getWeight(second) - getWeight(first))) {
+  for (const { cell } of weightedCells) {
     const cluster = clusters.find(
       ({ color }) => isShade(cell.color, color) || isMixture(cell.color, paperColor, color),
     );
