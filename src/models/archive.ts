@@ -30,7 +30,6 @@ export const archiveIndexSchema = z.object({
   /** The CRC-32 of each snapshot, by path. */
   snapshotChecksums: z.record(z.string(), z.uint32()),
 });
-export type ArchiveIndex = z.infer<typeof archiveIndexSchema>;
 
 /** Parsing `Settings` with this schema drops the fields that belong to one device. */
 export const portableSettingsSchema = settingsSchema

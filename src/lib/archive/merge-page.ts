@@ -6,7 +6,7 @@ import type { LayerRecords } from '@/models/records';
 /** The readable records of one page on this device. */
 export type LocalPage = { page: Page | null; layers: readonly Layer[] };
 
-export type StorageChecks = {
+type StorageChecks = {
   hasSnapshotFile(snapshotPath: string): boolean;
   /** Returns whether the layer's guide parameters, geometry and events are all readable. */
   hasGuideRecords(layerId: string): boolean;
