@@ -1,24 +1,21 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
-import { useAndroidBack } from '@/hooks/use-android-back';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useOverlayStore } from '@/store/stores';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
+import { useModalPanel } from '@/hooks/use-modal-panel';
 import { DURATIONS_MS } from '@/styles/tokens';
-import { IconButton } from './icon-button';
-import { Typography } from './typography';
+import { PanelHeader } from './panel-header';
 
 type SheetProps = PropsWithChildren<{
   isOpen: boolean;
   title: string;
   onClose(): void;
-  /** Buttons that stay in view while the content scrolls. */
+  /** Buttons that stay in view while the content scrolls, unless the height is compact. */
   footer?: ReactNode;
 }>;
 
@@ -37,18 +34,16 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
 }
 
 function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'isOpen'>) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const registerSheet = useOverlayStore((state) => state.registerSheet);
-
-  useEffect(registerSheet, [registerSheet]);
-  useEffect(() => Keyboard.dismiss(), []);
-  useAndroidBack(true, onClose);
-  useAnnouncement(title);
+  const { isCovered } = useModalPanel(onClose);
+  // A fixed header and footer would leave no room for the content, or for a field above the keyboard.
+  const { isCompactHeight } = useCompactLayout();
+  const header = <PanelHeader title={title} isCovered={isCovered} onClose={onClose} />;
+  const actions = footer && <View style={styles.footer}>{footer}</View>;
 
   return (
     <Portal>
-      <View style={styles.overlay(insets.top)}>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.overlay(insets.top)}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <KeyboardAvoidingView
           behavior="padding"
@@ -63,21 +58,13 @@ function OpenSheet({ title, onClose, footer, children }: Omit<SheetProps, 'isOpe
               onAccessibilityEscape={onClose}
               style={styles.panel(insets.bottom)}
             >
-              <View style={styles.header}>
-                <Typography role="heading" variant="heading">
-                  {title}
-                </Typography>
-                <IconButton
-                  icon="close"
-                  color="textSecondary"
-                  accessibilityLabel={t('common.close')}
-                  onPress={onClose}
-                />
-              </View>
+              {!isCompactHeight && header}
               <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                {isCompactHeight && header}
                 <View style={styles.content}>{children}</View>
+                {isCompactHeight && actions}
               </ScrollView>
-              {footer && <View style={styles.footer}>{footer}</View>}
+              {!isCompactHeight && actions}
             </View>
           </Animated.View>
         </KeyboardAvoidingView>
@@ -100,6 +87,7 @@ const styles = StyleSheet.create((theme) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: theme.sizes.maxContentWidth,
+    paddingTop: theme.spacing[3],
     paddingBottom: bottomInset + theme.spacing[2],
     borderTopLeftRadius: theme.radii.large,
     borderTopRightRadius: theme.radii.large,
@@ -107,14 +95,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.sheetBackground,
   }),
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: theme.spacing[3],
-    paddingLeft: theme.sizes.screenMargin,
-    paddingRight: theme.spacing[3],
-  },
   content: {
     gap: theme.spacing[4],
     paddingHorizontal: theme.sizes.screenMargin,

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ColorName } from '@/styles/themes';
@@ -18,6 +19,7 @@ type TypographyProps = TextProps & {
   color?: ColorName;
   isBold?: boolean;
   isCentered?: boolean;
+  ref?: Ref<Text>;
 };
 
 export function Typography({

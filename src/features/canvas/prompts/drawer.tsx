@@ -3,15 +3,14 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type PropsWithChildren, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { PropsWithChildren } from 'react';
 import { Pressable, View } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
-import { IconButton } from '@/components/icon-button';
-import { Typography } from '@/components/typography';
-import { useAndroidBack } from '@/hooks/use-android-back';
-import { useOverlayStore } from '@/store/stores';
+import { PanelHeader } from '@/components/panel-header';
+import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
+import { useModalPanel } from '@/hooks/use-modal-panel';
 
 // The library's own background and handle are screen reader stops with fixed English labels.
 function DrawerBackground({ style }: BottomSheetBackgroundProps) {
@@ -33,12 +32,9 @@ type DrawerProps = PropsWithChildren<{ title: string; onClose(): void }>;
  * `children` do not see the contexts of their screen.
  */
 export function Drawer({ title, onClose, children }: DrawerProps) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const registerSheet = useOverlayStore((state) => state.registerSheet);
-
-  useEffect(registerSheet, [registerSheet]);
-  useAndroidBack(true, onClose);
+  const isMotionReduced = useIsMotionReduced();
+  const { isCovered } = useModalPanel(onClose);
 
   return (
     <Portal>
@@ -49,6 +45,8 @@ export function Drawer({ title, onClose, children }: DrawerProps) {
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        // The library reads only the system's preference, and not the app's setting.
+        overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
         topInset={insets.top}
         backgroundComponent={DrawerBackground}
         handleComponent={DrawerHandle}
@@ -58,22 +56,13 @@ export function Drawer({ title, onClose, children }: DrawerProps) {
           <View
             role="dialog"
             aria-modal
+            aria-hidden={isCovered}
             aria-label={title}
             onAccessibilityEscape={onClose}
-            style={styles.content(insets.bottom)}
+            style={styles.dialog}
           >
-            <View style={styles.header}>
-              <Typography role="heading" variant="heading">
-                {title}
-              </Typography>
-              <IconButton
-                icon="close"
-                color="textSecondary"
-                accessibilityLabel={t('common.close')}
-                onPress={onClose}
-              />
-            </View>
-            {children}
+            <PanelHeader title={title} isCovered={isCovered} onClose={onClose} />
+            <View style={styles.content(insets.bottom)}>{children}</View>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
@@ -102,19 +91,11 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radii.full,
     backgroundColor: theme.colors.border,
   },
+  dialog: { alignSelf: 'center', width: '100%', maxWidth: theme.sizes.maxContentWidth },
   content: (bottomInset: number) => ({
-    alignSelf: 'center',
     gap: theme.spacing[4],
-    width: '100%',
-    maxWidth: theme.sizes.maxContentWidth,
     paddingHorizontal: theme.sizes.screenMargin,
+    paddingTop: theme.spacing[2],
     paddingBottom: bottomInset + theme.spacing[4],
   }),
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginRight: -theme.spacing[3],
-    marginBottom: -theme.spacing[2],
-  },
 }));
