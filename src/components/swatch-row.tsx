@@ -20,7 +20,12 @@ export function SwatchRow({ colors }: { colors: readonly string[] }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { flexDirection: 'row', gap: theme.spacing[2], paddingVertical: theme.spacing[1] },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: theme.spacing[2],
+    paddingVertical: theme.spacing[1],
+  },
   swatch: {
     width: theme.spacing[5],
     height: theme.spacing[5],

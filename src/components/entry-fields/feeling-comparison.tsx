@@ -13,14 +13,18 @@ import { IntensitySlider } from './intensity-slider';
 export type StateBefore = Pick<CheckInValues, 'feelingsBefore' | 'intensityBefore'>;
 type StateAfter = Pick<Reflection, 'feelingsAfter' | 'intensityAfter'>;
 
+/** Names the second state: 'now' straight after drawing, and 'after' in a saved entry. */
+export type ReflectionMoment = 'now' | 'after';
+
 type FeelingComparisonProps = {
+  moment: ReflectionMoment;
   before: StateBefore;
   after: StateAfter;
   onChange(changes: Partial<StateAfter>): void;
 };
 
 /** The states before and after drawing, side by side. The second opens a sheet that edits it. */
-export function FeelingComparison({ before, after, onChange }: FeelingComparisonProps) {
+export function FeelingComparison({ moment, before, after, onChange }: FeelingComparisonProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
@@ -33,14 +37,15 @@ export function FeelingComparison({ before, after, onChange }: FeelingComparison
         intensity={before.intensityBefore}
       />
       <FeelingCard
-        title={t('reflectionFields.now')}
+        title={t(`reflectionFields.${moment}`)}
+        placeholder={t('reflectionFields.feelingPlaceholder')}
         feelingIds={after.feelingsAfter}
         intensity={after.intensityAfter}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet
         isOpen={isSheetOpen}
-        title={t('reflectionFields.nowTitle')}
+        title={t(`reflectionFields.${moment}Title`)}
         onClose={closeSheet}
         footer={
           <>

@@ -92,6 +92,7 @@ export function LabelPicker({
           autoCapitalize="none"
           returnKeyType="done"
           submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}
+          blurOnSubmit={text === ''}
           onFocus={() => setIsInputRequested(true)}
           onChangeText={onChangeText}
           onSubmitEditing={() => confirmLabels(typedLabels)}

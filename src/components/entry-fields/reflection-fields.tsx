@@ -5,13 +5,14 @@ import { BUILT_IN_MATERIALS } from '@/models/layer';
 import { MAX_MATERIAL_COUNT, MAX_REFLECTION_LENGTH } from '@/models/limits';
 import { TextField } from '../text-field';
 import { ColorPicker } from './color-picker';
-import { FeelingComparison, type StateBefore } from './feeling-comparison';
+import { FeelingComparison, type ReflectionMoment, type StateBefore } from './feeling-comparison';
 import { LabelPicker } from './label-picker';
 import type { ReflectionValues } from './reflection-values';
 import { ShiftPicker } from './shift-picker';
 import { useRecentLabels } from './use-recent-labels';
 
 type ReflectionFieldsProps = {
+  moment: ReflectionMoment;
   before: StateBefore;
   values: ReflectionValues;
   /** The snapshot from which colours are suggested. */
@@ -21,6 +22,7 @@ type ReflectionFieldsProps = {
 };
 
 export function ReflectionFields({
+  moment,
   before,
   values,
   snapshotPath,
@@ -32,7 +34,7 @@ export function ReflectionFields({
 
   return (
     <>
-      <FeelingComparison before={before} after={values} onChange={onChange} />
+      <FeelingComparison moment={moment} before={before} after={values} onChange={onChange} />
       <ShiftPicker shift={values.shift} onChange={(shift) => onChange({ shift })} />
       <TextField
         label={t('reflectionFields.sentence')}

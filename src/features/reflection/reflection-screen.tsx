@@ -30,6 +30,7 @@ export function ReflectionScreen({ route }: RootStackScreenProps<'Reflection'>) 
       <ScreenTitle title={t('reflection.title')} subtitle={t('reflection.subtitle')} />
       {layer.snapshotPath && <SnapshotField layer={layer} />}
       <ReflectionFields
+        moment="now"
         before={layer}
         values={form.values}
         snapshotPath={layer.snapshotPath}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { OpacitySlider } from '@/components/opacity-slider';
+import { SliderRow } from '@/components/slider-row';
 import { useAlignmentStore, useCanvas } from '../canvas-context';
-import { SliderRow } from '../controls/slider-row';
 import { SCALE_RANGE } from '../stage/guide-transform';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -11,15 +12,9 @@ export function OverlayOpacitySlider() {
   const setOverlayOpacity = useAlignmentStore((state) => state.setOverlayOpacity);
 
   return (
-    <SliderRow
-      label={t('common.opacity')}
+    <OpacitySlider
       accessibilityLabel={t('alignment.opacityLabel')}
-      valueText={t('common.percent', { value: Math.round(opacity * 100) })}
-      value={opacity}
-      minimum={0}
-      maximum={1}
-      step={0.01}
-      accessibilityStep={0.1}
+      opacity={opacity}
       onChange={setOverlayOpacity}
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { SliderRow } from '@/components/slider-row';
 import { useLiveStore } from '../canvas-context';
-import { SliderRow } from '../controls/slider-row';
 
 export function ZoomSlider(range: { minimum: number; maximum: number }) {
   const { t } = useTranslation();

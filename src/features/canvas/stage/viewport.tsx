@@ -32,7 +32,9 @@ export function Viewport({ aspect, margin = 0, children }: ViewportProps) {
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.stageArea}>
-          <View style={[styles.viewport, viewportSize]}>{children}</View>
+          <View pointerEvents="box-only" style={viewportSize}>
+            {children}
+          </View>
         </View>
       </GestureDetector>
       {/* Outside the detector, so that dragging a handle does not start the stage's gesture. */}
@@ -47,6 +49,5 @@ export function Viewport({ aspect, margin = 0, children }: ViewportProps) {
 
 const styles = StyleSheet.create({
   stageArea: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
-  viewport: { pointerEvents: 'box-only' },
   handleArea: { overflow: 'hidden' },
 });

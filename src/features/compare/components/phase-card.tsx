@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FeelingCard } from '@/components/entry-fields/feeling-card';
 import type { Layer } from '@/models/layer';
-import { ComparisonCard } from './comparison-card';
 
 export const PHASES = ['before', 'after'] as const;
 
@@ -13,8 +12,12 @@ export function PhaseCard({ title, layer, phase }: PhaseCardProps) {
   const feelingIds = phase === 'before' ? layer.feelingsBefore : layer.feelingsAfter;
   const intensity = phase === 'before' ? layer.intensityBefore : layer.intensityAfter;
 
-  if (feelingIds.length === 0 && intensity === undefined) {
-    return <ComparisonCard title={title} message={t('compare.noFeeling')} />;
-  }
-  return <FeelingCard title={title} feelingIds={feelingIds} intensity={intensity} />;
+  return (
+    <FeelingCard
+      title={title}
+      feelingIds={feelingIds}
+      intensity={intensity}
+      placeholder={t('compare.noFeeling')}
+    />
+  );
 }

@@ -52,6 +52,7 @@ export function EditForm({ page, layer, caption }: { page: Page; layer: Layer; c
         {t('editLayer.after')}
       </Typography>
       <ReflectionFields
+        moment="after"
         before={values}
         values={values}
         snapshotPath={layer.snapshotPath}

@@ -33,7 +33,12 @@ export function PageViewer({ layers, paperAspect }: PageViewerProps) {
       footer={<ZoomButtons zoom={zoom} />}
     >
       <GestureDetector gesture={zoom.gesture}>
-        <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
+        <View
+          collapsable={false}
+          pointerEvents="box-only"
+          onLayout={onLayout}
+          style={styles.viewport}
+        >
           <View style={zoom.sheetSize}>
             <TransformedSheet transform={zoom.transform} oversampling={oversampling}>
               <PagePreview layers={layers} paperAspect={paperAspect} />
@@ -51,6 +56,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    pointerEvents: 'box-only',
   },
 });

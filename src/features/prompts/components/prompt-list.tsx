@@ -1,8 +1,6 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { VirtualList } from '@/components/virtual-list';
 import { filterPrompts } from '@/lib/prompts/list-prompts';
 import { PROMPT_CATEGORIES, type Prompt, type PromptCategory } from '@/models/prompt';
 import { CategoryHeading } from './category-heading';
@@ -27,12 +25,8 @@ function buildRows(allPrompts: readonly Prompt[]): Row[] {
 type PromptListProps = { prompts: readonly Prompt[]; onEdit(prompt: Prompt): void };
 
 export function PromptList({ prompts, onEdit }: PromptListProps) {
-  const listRef = useRef<FlashListRef<Row>>(null);
-  useScrollToTop(listRef);
-
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
       data={buildRows(prompts)}
       keyExtractor={(row) => (row.type === 'heading' ? row.category : row.prompt.id)}
       getItemType={(row) => row.type}

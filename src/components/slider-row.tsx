@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Slider } from '@/components/slider';
-import { Typography } from '@/components/typography';
+import { Slider } from './slider';
+import { Typography } from './typography';
 
 const MAX_FONT_SCALE = 1.3;
 /** At the default text size, in points. Equal widths line up the tracks of adjacent rows. */
