@@ -33,6 +33,10 @@ const OVERSHOOT_PENALTY = 0.6;
 const OVERSHOOT_START_PX = 3;
 const OVERSHOOT_END_PX = 19;
 
+/** The frame's border hides an overshoot, so a corner near it is in doubt unless it is visible. */
+const BORDER_PENALTY = 0.7;
+const BORDER_MARGIN_PX = 8;
+
 const VISIBILITY_RADIUS_PX = 30;
 
 function getMismatchPenalty(first: EdgeLine, second: EdgeLine): number {
@@ -90,8 +94,11 @@ function createCorner(
   const distanceOutside = Math.max(-point.x, -point.y, point.x - width, point.y - height);
   if (distanceOutside > MAX_DISTANCE_OUTSIDE_FRAME_PX) return null;
 
-  const penalty = getMismatchPenalty(from, to) + getOvershootPenalty(incoming, outgoing);
-  return { point, incoming, outgoing, penalty, visibility: getVisibility(incoming, outgoing) };
+  const visibility = getVisibility(incoming, outgoing);
+  const borderPenalty = distanceOutside > -BORDER_MARGIN_PX ? BORDER_PENALTY * (1 - visibility) : 0;
+  const penalty =
+    getMismatchPenalty(from, to) + getOvershootPenalty(incoming, outgoing) + borderPenalty;
+  return { point, incoming, outgoing, penalty, visibility };
 }
 
 /** Takes each line in both directions, and returns all corners, grouped by `incoming.lineIndex`. */

@@ -10,10 +10,10 @@ import type { Candidate } from './candidate-quads';
 type SoftLimit = { tolerance: number; slope: number };
 
 /** Corners need not measure 90°, since the focal length is assumed and paper curls. */
-const SKEW_LIMIT: SoftLimit = { tolerance: 0.12, slope: 0.4 };
+const SKEW_LIMIT: SoftLimit = { tolerance: 0.16, slope: 0.4 };
 
-/** Drawing paper is rarely longer than 1.65 times its width. */
-const LOG_ASPECT_LIMIT: SoftLimit = { tolerance: 0.5, slope: 0.6 };
+/** Drawing paper is rarely longer than 1.8 times its width. */
+const LOG_ASPECT_LIMIT: SoftLimit = { tolerance: 0.6, slope: 0.6 };
 
 /** The logarithm of the ratio of opposite sides' lengths. */
 const FORESHORTENING_LIMIT: SoftLimit = { tolerance: 0.3, slope: 0.3 };
@@ -25,7 +25,7 @@ const CENTER_OFFSET_LIMIT: SoftLimit = { tolerance: 0.15, slope: 4.5 };
 const INVERSE_AREA_LIMIT: SoftLimit = { tolerance: 8, slope: 0.02 };
 
 /** Most paper is lighter or bluer than the desk. This is the penalty when no side is. */
-const DARK_SHEET_PENALTY = 0.1;
+const DARK_SHEET_PENALTY = 0.14;
 
 /** A rectangle that is this dark and this long is a phone or a keyboard. */
 const DEVICE_MAX_LUMA = getGrayLuma(70);
