@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { readStoredLayers } from '../test/entry-steps';
 import { storeLayerFixture } from '../test/fixtures';

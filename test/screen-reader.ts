@@ -4,10 +4,10 @@ function isHostElement(node) {
   return typeof node.type === 'string';
 }
 
+/** Includes read-only accessibility elements, at which a screen reader also stops. */
 function isControl({ type, props }) {
-  return (
-    type === 'TextInput' || Boolean(props.onClick ?? props.onPress ?? props.onAccessibilityAction)
-  );
+  const handler = props.onClick ?? props.onPress ?? props.onAccessibilityAction;
+  return type === 'TextInput' || Boolean(props.accessible || handler);
 }
 
 function getVisibleText(node) {

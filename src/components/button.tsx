@@ -24,6 +24,7 @@ type ButtonProps = {
   isCompact?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -35,6 +36,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps) {
   const isMuted = isDisabled && variant === 'primary';
@@ -55,6 +57,7 @@ export function Button({
         color={content}
         isBold={fill !== undefined}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
       >
         {label}
       </Typography>

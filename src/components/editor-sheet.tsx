@@ -50,6 +50,9 @@ export function EditorSheet({
   );
 }
 
+/** Longer text scrolls, so that the field fits above the keyboard of the smallest phone. */
+const EDITOR_FIELD_STYLE = { maxHeight: 108 };
+
 type EditorTextFieldProps = Omit<ComponentProps<typeof TextField>, 'value' | 'onChangeText'> & {
   initialText: string;
   onChangeText(text: string): void;
@@ -68,5 +71,12 @@ export function EditorTextField({
     onChangeText(nextText);
   }
 
-  return <TextField value={text} onChangeText={handleTextChange} {...fieldProps} />;
+  return (
+    <TextField
+      value={text}
+      onChangeText={handleTextChange}
+      style={EDITOR_FIELD_STYLE}
+      {...fieldProps}
+    />
+  );
 }

@@ -1,18 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { INTENSITY_LEVELS } from '@/models/limits';
 
+/** Decorative: the element that holds the dots carries the intensity in its label. */
 export function IntensityDots({ intensity }: { intensity: number }) {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('entry.intensity', { value: intensity })}
-      style={styles.row}
-    >
+    <View style={styles.row}>
       {INTENSITY_LEVELS.map((level) => (
         <View key={level} style={[styles.dot, level <= intensity && styles.filledDot]} />
       ))}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { Icon, type IconName } from './icon';
 import { SpringPressable } from './spring-pressable';
 import { Typography } from './typography';
@@ -29,6 +30,8 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps) {
+  const { isCompactWidth } = useCompactLayout();
+
   return (
     <SpringPressable
       aria-label={value ? `${label}, ${value}` : label}
@@ -38,7 +41,9 @@ export function ListRow({
       style={styles.row}
       {...accessibilityProps}
     >
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accentText'} />}
+      {icon && !isCompactWidth && (
+        <Icon name={icon} color={isDestructive ? 'danger' : 'accentText'} />
+      )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Typography color={isDestructive ? 'danger' : 'textPrimary'}>{label}</Typography>

@@ -4,6 +4,7 @@ import { SliderRow } from './slider-row';
 type OpacitySliderProps = {
   accessibilityLabel: string;
   opacity: number;
+  isValueShown?: boolean;
   onChange(opacity: number): void;
   onChangeEnd?(opacity: number): void;
 };

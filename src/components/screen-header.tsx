@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { MAX_TOOLBAR_FONT_SCALE } from '@/styles/tokens';
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
 
@@ -31,7 +32,12 @@ export function ScreenHeader({ caption, action, onBack }: ScreenHeaderProps) {
         accessibilityLabel={t('common.back')}
         onPress={onBack ?? goBack}
       />
-      <Typography variant="label" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+      <Typography
+        variant="label"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+      >
         {caption}
       </Typography>
       <View style={styles.action}>{action}</View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { SPACING } from '@/styles/tokens';
 import { BottomFade } from './bottom-fade';
@@ -14,7 +15,7 @@ const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
 type ScreenLayoutProps = PropsWithChildren<{
   /** Stays above the content: a `ScreenHeader` on a stack screen. */
   header?: ReactNode;
-  /** Stays below the content and above the keyboard: the screen's primary button. */
+  /** The screen's primary button. It stays above the keyboard, unless the height is compact. */
   footer?: ReactNode;
   /** When false, `children` fill the content area without margins, and do their own scrolling. */
   isScrollable?: boolean;
@@ -26,6 +27,9 @@ export function ScreenLayout({ header, footer, isScrollable = true, children }: 
   const tabBarHeight = use(BottomTabBarHeightContext);
   const footerLayout = useLayoutSize();
   const isInTab = tabBarHeight !== undefined;
+  // A fixed footer would leave no room for the focused field above the keyboard.
+  const isFooterInContent = useCompactLayout().isCompactHeight && isScrollable;
+  const fixedFooterHeight = isFooterInContent ? 0 : footerLayout.size.height;
 
   return (
     <View style={styles.screen(insets.top, isInTab ? 0 : insets.bottom)}>
@@ -36,20 +40,23 @@ export function ScreenLayout({ header, footer, isScrollable = true, children }: 
           {isScrollable ? (
             <KeyboardAwareScrollView
               // Leaves room under the focused field for its message.
-              bottomOffset={footerLayout.size.height + SPACING[12]}
+              bottomOffset={fixedFooterHeight + SPACING[12]}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={SCROLL_CONTENT_STYLE}
             >
               <View style={[styles.content, !header && styles.contentWithoutHeader]}>
                 {children}
               </View>
+              {footer && isFooterInContent && (
+                <View style={[styles.footer, styles.footerInContent]}>{footer}</View>
+              )}
             </KeyboardAwareScrollView>
           ) : (
             children
           )}
           {(isScrollable || isInTab) && <BottomFade />}
         </View>
-        {footer && (
+        {footer && !isFooterInContent && (
           <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
             <View onLayout={footerLayout.onLayout} style={styles.footer}>
               {footer}
@@ -84,4 +91,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingBottom: theme.spacing[2],
     backgroundColor: theme.colors.background,
   },
+  footerInContent: { paddingBottom: theme.spacing[6] },
 }));

@@ -15,10 +15,9 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_FONT_SCALE,
 } as const;
 
-export function SliderRow({
-  label,
-  ...sliderProps
-}: ComponentProps<typeof Slider> & { label: string }) {
+type SliderRowProps = ComponentProps<typeof Slider> & { label: string; isValueShown?: boolean };
+
+export function SliderRow({ label, isValueShown = true, ...sliderProps }: SliderRowProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
@@ -29,9 +28,14 @@ export function SliderRow({
       <View style={styles.slider}>
         <Slider {...sliderProps} />
       </View>
-      <Typography {...TEXT_PROPS} style={{ minWidth: VALUE_WIDTH * fontScale, textAlign: 'right' }}>
-        {sliderProps.valueText}
-      </Typography>
+      {isValueShown && (
+        <Typography
+          {...TEXT_PROPS}
+          style={{ minWidth: VALUE_WIDTH * fontScale, textAlign: 'right' }}
+        >
+          {sliderProps.valueText}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -49,6 +49,7 @@ const styles = StyleSheet.create((theme) => ({
     ...theme.text[variant],
     color: theme.colors[color],
     flexShrink: 1,
+    maxWidth: '100%',
   }),
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },

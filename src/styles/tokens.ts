@@ -37,5 +37,8 @@ export const TEXT_STYLES = {
   },
 } as const;
 
+/** Text in a bar that does not scroll grows only this much, which leaves room for the content. */
+export const MAX_TOOLBAR_FONT_SCALE = 1.4;
+
 /** Paper looks the same in every theme. */
 export const PAPER_COLORS = { paperBackground: '#F6F1E7', guideStroke: '#2B2A33' };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useEntryLabels } from '@/hooks/use-entry-labels';
 import { ComparisonCard } from '../comparison-card';
 import { IntensityDots } from '../intensity-dots';
@@ -30,6 +31,7 @@ export function FeelingCard({
   const { t } = useTranslation();
   const { getFeelingLabel } = useEntryLabels();
   const { width } = useWindowDimensions();
+  const { isCompactWidth } = useCompactLayout();
   const isEmpty = feelingIds.length === 0 && intensity === undefined;
   const actionLabel = t(isEmpty ? 'reflectionFields.choose' : 'reflectionFields.change');
   const intensityLabels = intensity ? [t('entry.intensity', { value: intensity })] : [];
@@ -43,7 +45,11 @@ export function FeelingCard({
     >
       <View style={styles.feelings}>
         {feelingIds.map((feelingId) => (
-          <Typography key={feelingId} variant="subheading" style={styles.feeling(width)}>
+          <Typography
+            key={feelingId}
+            variant="subheading"
+            style={!isCompactWidth && styles.feeling(width)}
+          >
             {getFeelingLabel(feelingId)}
           </Typography>
         ))}

@@ -33,7 +33,12 @@ export function SwatchGrid({ selectedColors, onToggle }: SwatchGridProps) {
           style={styles.swatch}
         >
           <ColorCircle color={color} isSelected={selectedColors.includes(color)} />
-          <Typography variant="footnote" color="textSecondary" numberOfLines={1}>
+          <Typography
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {getColorLabel(color)}
           </Typography>
         </SpringPressable>

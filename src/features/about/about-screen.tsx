@@ -21,7 +21,9 @@ export function AboutScreen({ navigation }: RootStackScreenProps<'About'>) {
   return (
     <ScreenLayout header={<ScreenHeader caption={t('about.title')} />}>
       <View style={styles.identity}>
-        <Image source={APP_ICON} alt="" style={APP_ICON_STYLE} />
+        <View aria-hidden>
+          <Image source={APP_ICON} alt="" style={APP_ICON_STYLE} />
+        </View>
         <Typography role="heading" variant="display">
           {t('common.appName')}
         </Typography>

@@ -5,6 +5,7 @@ import { useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { UnistylesRuntime } from 'react-native-unistyles';
+import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 import { selectLanguage } from '@/i18n/language';
 import { useSetting } from '@/store/stores';
 import { THEMES } from '@/styles/themes';
@@ -23,7 +24,7 @@ function useThemeName(): keyof typeof THEMES {
 /** Applies the theme, motion and language from Settings and the system to the whole app. */
 export function AppearanceEffects() {
   const themeName = useThemeName();
-  const isReducedMotionEnabled = useSetting('isReducedMotionEnabled');
+  const isMotionReduced = useIsMotionReduced();
   const language = selectLanguage(useSetting('language'), useLocales());
 
   useLayoutEffect(() => {
@@ -38,7 +39,7 @@ export function AppearanceEffects() {
   return (
     <>
       <StatusBar style={THEMES[themeName].isDark ? 'light' : 'dark'} />
-      {isReducedMotionEnabled && <ReducedMotionConfig mode={ReduceMotion.Always} />}
+      {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
     </>
   );
 }

@@ -23,6 +23,12 @@ beforeEach(async () => {
   await pressControl('Edit');
 });
 
+it('labels the second feeling After', () => {
+  expect(screen.getByRole('button', { name: /^After/ })).toHaveAccessibleName(
+    'After, Tender, Intensity 2 of 5, Change',
+  );
+});
+
 it('shows a new title on the page', async () => {
   enterText('Page title', '  After the call ');
 

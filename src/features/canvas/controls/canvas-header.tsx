@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useEntryNavigation } from '@/hooks/use-entry-navigation';
-import { SIZES } from '@/styles/tokens';
+import { MAX_TOOLBAR_FONT_SCALE, SIZES } from '@/styles/tokens';
 import { useCanvas, useControlsStore, useSessionStore } from '../canvas-context';
 import { TrackingStatusChip } from '../live/tracking-status-chip';
 
@@ -61,7 +61,12 @@ export function CanvasHeader() {
         accessibilityLabel={isPaused ? t('canvas.resume') : t('canvas.pause')}
         onPress={togglePaused}
       />
-      <Button label={t('common.done')} onPress={openReflection} style={styles.doneButton} />
+      <Button
+        label={t('common.done')}
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+        onPress={openReflection}
+        style={styles.doneButton}
+      />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/icon-button';
 import { OpacitySlider } from '@/components/opacity-slider';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { SIZES } from '@/styles/tokens';
 import { useCanvas, useControlsStore, useSessionStore } from '../canvas-context';
 
@@ -10,6 +11,7 @@ import { useCanvas, useControlsStore, useSessionStore } from '../canvas-context'
 export function GuideOpacitySlider() {
   const { t } = useTranslation();
   const { setOpacity, saveDraft } = useCanvas().sessionStore.getState();
+  const { isCompactWidth } = useCompactLayout();
   const opacity = useSessionStore((state) => state.guideState.opacity);
   const openPanel = useControlsStore((state) => state.openPanel);
 
@@ -19,6 +21,7 @@ export function GuideOpacitySlider() {
         <OpacitySlider
           accessibilityLabel={t('canvas.guideOpacity')}
           opacity={opacity}
+          isValueShown={!isCompactWidth}
           onChange={setOpacity}
           onChangeEnd={() => saveDraft()}
         />

@@ -2,6 +2,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconName } from '@/components/icon';
 import { Typography } from '@/components/typography';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
+import { MAX_TOOLBAR_FONT_SCALE } from '@/styles/tokens';
 
 type StatusPillProps = {
   icon: IconName;
@@ -16,11 +18,14 @@ export function StatusPill({
   accessibilityLabel = label,
   isMultiline = false,
 }: StatusPillProps) {
+  const { isCompactWidth } = useCompactLayout();
+
   return (
     <View accessible role="status" aria-label={accessibilityLabel} style={styles.pill}>
-      <Icon name={icon} size={16} color="accentText" />
+      {!isCompactWidth && <Icon name={icon} size={16} color="accentText" />}
       <Typography
         variant="caption"
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
         numberOfLines={isMultiline ? undefined : 1}
         adjustsFontSizeToFit={!isMultiline}
       >

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconName } from '@/components/icon';
 import { SpringPressable } from '@/components/spring-pressable';
 import { Typography } from '@/components/typography';
+import { MAX_TOOLBAR_FONT_SCALE } from '@/styles/tokens';
 
 type ToolButtonProps = {
   icon: IconName;
@@ -44,7 +45,7 @@ export function ToolButton({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
       >
         {label}
       </Typography>

@@ -4,11 +4,15 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Typography } from '@/components/typography';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { clampNumber } from '@/lib/geometry/number';
+import { MAX_TOOLBAR_FONT_SCALE } from '@/styles/tokens';
 import { useControlsStore } from '../canvas-context';
 import { ToolButton, ToolRow } from './tool-button';
 
-/** Taller content scrolls, so that large text leaves room for the stage. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.32;
+/** The part of the window that the header, the tool row and a usable stage need. */
+const RESERVED_HEIGHT_PT = 452;
+/** Taller content scrolls. The minimum shows a hint, one slider and part of the next. */
+const CONTENT_HEIGHT_RANGE_PT = { minimum: 116, maximum: 270 };
 
 type ToolPanelProps = PropsWithChildren<{
   hint: string;
@@ -22,14 +26,26 @@ type ToolPanelProps = PropsWithChildren<{
 export function ToolPanel({ hint, tools, finishLabel, children }: ToolPanelProps) {
   const { t } = useTranslation();
   const closePanel = useControlsStore((state) => state.closePanel);
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const maxHeight = clampNumber(
+    useWindowDimensions().height - RESERVED_HEIGHT_PT,
+    CONTENT_HEIGHT_RANGE_PT.minimum,
+    CONTENT_HEIGHT_RANGE_PT.maximum,
+  );
   useAnnouncement(hint);
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0, maxHeight }}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        style={{ flexGrow: 0, maxHeight }}
+      >
         <View style={styles.content}>
-          <Typography variant="caption" style={styles.hint}>
+          <Typography
+            variant="caption"
+            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+            style={styles.hint}
+          >
             {hint}
           </Typography>
           {children}

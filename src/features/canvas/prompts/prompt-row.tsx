@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/icon';
 import { SpringPressable } from '@/components/spring-pressable';
 import { Typography } from '@/components/typography';
-import { TEXT_STYLES } from '@/styles/tokens';
+import { MAX_TOOLBAR_FONT_SCALE, TEXT_STYLES } from '@/styles/tokens';
 import { CanvasContext, useCanvas } from '../canvas-context';
 import { Drawer } from './drawer';
 import { PromptBrowser } from './prompt-browser';
@@ -27,7 +27,8 @@ export function PromptRow() {
   const lineCount = height / fontScale < TWO_LINE_MIN_WINDOW_HEIGHT_PT ? 1 : 2;
   // The row has the same height for every prompt, so that a new one never resizes the guide.
   const textHeight =
-    (TEXT_STYLES.label.lineHeight + lineCount * TEXT_STYLES.callout.lineHeight) * fontScale;
+    (TEXT_STYLES.label.lineHeight + lineCount * TEXT_STYLES.callout.lineHeight) *
+    Math.min(fontScale, MAX_TOOLBAR_FONT_SCALE);
 
   return (
     <View style={styles.container}>
@@ -37,10 +38,19 @@ export function PromptRow() {
         style={styles.row}
       >
         <View style={styles.text(textHeight)}>
-          <Typography variant="label" color="textSecondary" numberOfLines={1}>
+          <Typography
+            variant="label"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          >
             {prompt ? t(`prompts.groups.${prompt.category}`) : t('common.tabs.Prompts')}
           </Typography>
-          <Typography color={prompt ? 'textPrimary' : 'textSecondary'} numberOfLines={lineCount}>
+          <Typography
+            color={prompt ? 'textPrimary' : 'textSecondary'}
+            numberOfLines={lineCount}
+            maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          >
             {text}
           </Typography>
         </View>

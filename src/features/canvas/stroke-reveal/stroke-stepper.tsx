@@ -5,7 +5,7 @@ import { IconButton } from '@/components/icon-button';
 import { Typography } from '@/components/typography';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHaptics } from '@/hooks/use-haptics';
-import { SIZES } from '@/styles/tokens';
+import { MAX_TOOLBAR_FONT_SCALE, SIZES } from '@/styles/tokens';
 import { useCanvas, useSessionStore } from '../canvas-context';
 
 /** Steps through the guide's elements while it is revealed one stroke at a time. */
@@ -34,7 +34,12 @@ export function StrokeStepper({ visibleCount }: { visibleCount: number }) {
         onPress={() => showElements(visibleCount - 1)}
       />
       <View style={styles.progress}>
-        <Typography variant="label" color="textSecondary" isCentered>
+        <Typography
+          variant="label"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+        >
           {progressText}
         </Typography>
         <View style={styles.segments}>

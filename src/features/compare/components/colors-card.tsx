@@ -13,7 +13,7 @@ export function ColorsCard({ title, colors }: { title: string; colors: readonly 
       contentLabels={colors.map(getColorLabel)}
       placeholder={t('compare.noColors')}
     >
-      <SwatchRow colors={colors} />
+      <SwatchRow colors={colors} isDecorative />
     </ComparisonCard>
   );
 }

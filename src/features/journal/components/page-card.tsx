@@ -9,6 +9,7 @@ import { OutlinedLabels } from '@/components/outlined-labels';
 import { PageThumbnail } from '@/components/page-preview/page-thumbnail';
 import { SpringPressable } from '@/components/spring-pressable';
 import { Typography } from '@/components/typography';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useEntryLabels } from '@/hooks/use-entry-labels';
 import { usePageTitle } from '@/hooks/use-page-title';
@@ -47,6 +48,7 @@ export function PageCard({
   const { t } = useTranslation();
   const { formatDate, formatRecordDate } = useDateFormat();
   const { getFeelingLabel } = useEntryLabels();
+  const { isCompactWidth } = useCompactLayout();
   const title = usePageTitle(page);
 
   const date = getLocalDate(layer);
@@ -68,14 +70,16 @@ export function PageCard({
   return (
     <View>
       <SpringPressable aria-label={accessibilityLabel} onPress={onPress}>
-        <Card style={styles.card}>
+        <Card style={[styles.card, !isCompactWidth && styles.cardRow]}>
           <PageThumbnail
             layers={previewLayers}
             paperAspect={page.paperAspect}
             size={THUMBNAIL_SIZE}
           />
-          <View style={styles.summary}>
-            <View style={[styles.heading, onDiscard && styles.headingBesideButton]}>
+          <View style={[styles.summary, !isCompactWidth && styles.summaryInRow]}>
+            <View
+              style={[styles.heading, onDiscard && !isCompactWidth && styles.headingBesideButton]}
+            >
               <Typography variant="label" color="textSecondary">
                 {dateText}
               </Typography>
@@ -117,13 +121,10 @@ export function PageCard({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing[4],
-    padding: theme.spacing[3],
-  },
-  summary: { flex: 1, gap: theme.spacing[2] },
+  card: { gap: theme.spacing[4], padding: theme.spacing[3] },
+  cardRow: { flexDirection: 'row', alignItems: 'center' },
+  summary: { gap: theme.spacing[2] },
+  summaryInRow: { flex: 1 },
   heading: { gap: theme.spacing[1] },
   headingBesideButton: { paddingRight: theme.spacing[6] },
   footer: {

@@ -5,6 +5,7 @@ import { PromptStar } from '@/components/prompt-star';
 import { SpringPressable } from '@/components/spring-pressable';
 import { SwitchIndicator } from '@/components/switch-row';
 import { Typography } from '@/components/typography';
+import { useCompactLayout } from '@/hooks/use-compact-layout';
 import { useGuardedWrite } from '@/hooks/use-guarded-write';
 import type { Prompt } from '@/models/prompt';
 import { usePromptStore } from '@/store/stores';
@@ -15,14 +16,15 @@ export function PromptListItem({ prompt, onEdit }: PromptListItemProps) {
   const { t } = useTranslation();
   const guardWrite = useGuardedWrite();
   const setPromptsEnabled = usePromptStore((state) => state.setPromptsEnabled);
+  const { isCompactWidth } = useCompactLayout();
   const { id, text, enabled, builtIn, edited } = prompt;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompactWidth && styles.wrappedCard]}>
       <SpringPressable
         aria-label={t('prompts.edit', { text })}
         onPress={() => onEdit(prompt)}
-        containerStyle={styles.textContainer}
+        containerStyle={isCompactWidth ? styles.fullWidth : styles.textContainer}
         style={styles.text}
       >
         <Typography color={enabled ? 'textPrimary' : 'textSecondary'}>{text}</Typography>
@@ -49,6 +51,8 @@ export function PromptListItem({ prompt, onEdit }: PromptListItemProps) {
 
 const styles = StyleSheet.create((theme) => ({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
+  wrappedCard: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  fullWidth: { width: '100%', paddingRight: theme.spacing[4] },
   textContainer: { flex: 1 },
   text: {
     justifyContent: 'center',
