@@ -12,11 +12,19 @@ type BannerProps = PropsWithChildren<{
   message: string;
   icon?: IconName;
   tone?: 'info' | 'error';
+  maxFontSizeMultiplier?: number;
   onDismiss?(): void;
 }>;
 
 /** A message that does not block the screen. Its children are its action buttons. */
-export function Banner({ message, icon, tone = 'info', onDismiss, children }: BannerProps) {
+export function Banner({
+  message,
+  icon,
+  tone = 'info',
+  maxFontSizeMultiplier,
+  onDismiss,
+  children,
+}: BannerProps) {
   const { t } = useTranslation();
   useAnnouncement(message);
 
@@ -24,7 +32,11 @@ export function Banner({ message, icon, tone = 'info', onDismiss, children }: Ba
     <Card style={styles.banner}>
       {icon && <Icon name={icon} color={tone === 'error' ? 'danger' : 'accentText'} />}
       <View style={styles.content}>
-        <Typography role="alert" style={styles.message}>
+        <Typography
+          role="alert"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.message}
+        >
           {message}
         </Typography>
         {children && <View style={styles.actions}>{children}</View>}

@@ -48,7 +48,7 @@ export function Button({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      containerStyle={style}
+      containerStyle={[styles.container, style]}
       style={[styles.button, fill && styles.filled(fill), isLarge && styles.large]}
     >
       {icon && <Icon name={icon} size={isLarge ? 20 : 18} color={content} />}
@@ -66,6 +66,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create((theme) => ({
+  container: { maxWidth: '100%' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -141,6 +141,10 @@ describe('Compare', () => {
     expect(getCardLabels()).toEqual([
       'Layer 2, Numb, Intensity 3 of 5',
       'Layer 3, Calm, Intensity 3 of 5',
+      'Layer 2, Left unnamed',
+      'Layer 3, Left unnamed',
+      'Layer 2, None chosen',
+      'Layer 3, None chosen',
     ]);
   });
 

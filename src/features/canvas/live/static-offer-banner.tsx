@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { MAX_TOOLBAR_FONT_SCALE } from '@/styles/tokens';
 import { useControlsStore, useLiveStore, useSessionStore } from '../canvas-context';
 
 const LOST_TIMEOUT_MS = 3000;
@@ -33,15 +34,21 @@ export function StaticOfferBanner() {
 
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.container}>
-      <Banner message={t('live.staticOffer.message')} onDismiss={dismissStaticOffer}>
+      <Banner
+        message={t('live.staticOffer.message')}
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+        onDismiss={dismissStaticOffer}
+      >
         <Button
           variant="link"
           label={t('live.staticOffer.action')}
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
           onPress={() => setMode('static')}
         />
         <Button
           variant="link"
           label={t('live.staticOffer.setCorners')}
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
           onPress={() => openPanel('corners')}
         />
       </Banner>
