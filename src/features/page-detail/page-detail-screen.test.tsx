@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { getLayerKey, getPageKey } from '@/db/keys';
-import { failMethod, readJournal, storeLayerFixture } from '../../../test/fixtures';
+import {
+  failMethod,
+  listRecordKeys,
+  makeRecordUnrecoverable,
+  readJournal,
+  storeLayerFixture,
+} from '../../../test/fixtures';
 import { adjustSlider, pressControl, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services/test-services';
 
@@ -60,7 +66,7 @@ it('offers Resume for a draft on a page that has a complete layer', async () => 
 
 it('reports an unreadable layer beside the readable ones', async () => {
   const { pageId } = storeLayerFixture(services);
-  services.keyValueStore.set(getLayerKey(storeLayerFixture(services, { pageId })), '{"id":');
+  makeRecordUnrecoverable(services, getLayerKey(storeLayerFixture(services, { pageId })));
 
   await openPage();
 
@@ -200,7 +206,7 @@ describe('deleting a page', () => {
 
     await deleteOpenPage();
 
-    expect(services.keyValueStore.listKeys()).toEqual(['formatVersion']);
+    expect(listRecordKeys(services)).toEqual([]);
   });
 
   it('deletes nothing when it is cancelled', async () => {
@@ -215,7 +221,7 @@ describe('deleting a page', () => {
   });
 
   it('works on a page that cannot be read', async () => {
-    services.keyValueStore.set(getPageKey(storeLayerFixture(services).pageId), '{"id":');
+    makeRecordUnrecoverable(services, getPageKey(storeLayerFixture(services).pageId));
     await openPage('This page can’t be read');
 
     await deleteOpenPage();

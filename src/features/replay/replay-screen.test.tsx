@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { getGeometryKey } from '@/db/keys';
 import { setAppStatus } from '../../../test/canvas-steps';
 import { createEvent, createEventLog, createTransformEvent } from '../../../test/event-fixtures';
-import { readJournal, storeLayerFixture } from '../../../test/fixtures';
+import { makeRecordUnrecoverable, readJournal, storeLayerFixture } from '../../../test/fixtures';
 import { adjustSlider, advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services/test-services';
 
@@ -79,7 +79,7 @@ it('pauses in the background, and stays paused on return', async () => {
 });
 
 it('reports a guide that cannot be read', async () => {
-  services.keyValueStore.set(getGeometryKey(storeDrawing().id), '{');
+  makeRecordUnrecoverable(services, getGeometryKey(storeDrawing().id));
 
   await openReplay();
 
