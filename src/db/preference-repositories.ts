@@ -27,17 +27,8 @@ export function createPreferenceRepositories(
   const { records, preferenceKeys } = storage;
 
   function writePreference<Value>(key: string, schema: ZodType<Value>, value: Value): void {
-    runWrite(() => {
-      records.writeRecord(key, schema, value);
-      preferenceKeys.add(key);
-    });
-  }
-
-  function deletePreference(key: string): void {
-    runWrite(() => {
-      records.deleteRecord(key);
-      preferenceKeys.delete(key);
-    });
+    records.writeRecord(key, schema, value);
+    preferenceKeys.add(key);
   }
 
   /** A repository for a small set of records that are read together. */
@@ -47,8 +38,10 @@ export function createPreferenceRepositories(
   ) {
     return {
       readAll: () => readCollection(storage, keyPrefix, schema),
-      writeRecord: (value: Value) => writePreference(keyPrefix + value.id, schema, value),
-      deleteRecord: (id: string) => deletePreference(keyPrefix + id),
+      writeRecords: (values: readonly Value[]) =>
+        runWrite(() => {
+          for (const value of values) writePreference(keyPrefix + value.id, schema, value);
+        }),
     };
   }
 
@@ -56,7 +49,7 @@ export function createPreferenceRepositories(
     settings: {
       readSettings: () => records.readRecord(SETTINGS_KEY, settingsSchema) ?? DEFAULT_SETTINGS,
       writeSettings: (settings: Settings) =>
-        writePreference(SETTINGS_KEY, settingsSchema, settings),
+        runWrite(() => writePreference(SETTINGS_KEY, settingsSchema, settings)),
     },
     feelings: createCollection(FEELING_KEY_PREFIX, customFeelingSchema),
     prompts: createCollection(PROMPT_KEY_PREFIX, promptRecordSchema),

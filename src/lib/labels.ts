@@ -2,6 +2,7 @@ import { BUILT_IN_MATERIALS } from '@/models/layer';
 import { normalizeText } from '@/models/text';
 import { foldText } from './search/fold-text';
 import { parseQuery } from './search/parse-query';
+import { normalizeSingleLine } from './single-line';
 
 /** A line break, or a Latin, Arabic or CJK comma other than the decimal comma of "0,5 mm". */
 const LABEL_SEPARATOR = /[\n،，、]|(?<!\d),|,(?!\d)/;
@@ -38,7 +39,7 @@ export function matchesQuery(label: string, query: string): boolean {
 function splitLabels(text: string): string[] {
   return text
     .split(LABEL_SEPARATOR)
-    .map((part) => normalizeText(part).replace(/\s+/g, ' '))
+    .map(normalizeSingleLine)
     .filter((label) => label !== '');
 }
 

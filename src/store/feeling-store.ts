@@ -18,7 +18,7 @@ export type FeelingState = {
 export function createFeelingStore(database: Database, { clock, createId }: RecordServices) {
   return createStore<FeelingState>()((set, get) => {
     function writeFeeling(feeling: CustomFeeling): void {
-      database.feelings.writeRecord(feeling);
+      database.feelings.writeRecords([feeling]);
       const otherFeelings = get().customFeelings.filter(({ id }) => id !== feeling.id);
       set({ customFeelings: [...otherFeelings, feeling] });
     }

@@ -24,16 +24,26 @@ const BUILT_IN_DEFAULTS = { builtIn: true, enabled: true, saved: false } as cons
 
 export function createPromptStore(database: Database, { clock, createId }: RecordServices) {
   return createStore<PromptState>()((set, get) => {
-    function writeRecord(record: PromptRecord): void {
-      database.prompts.writeRecord(record);
-      set({ promptRecords: [...get().promptRecords.filter(({ id }) => id !== record.id), record] });
+    function writeRecords(records: PromptRecord[]): void {
+      try {
+        database.prompts.writeRecords(records);
+      } finally {
+        set({ promptRecords: database.prompts.readAll() });
+      }
     }
 
-    function updateRecord(id: string, changes: PromptChanges): void {
+    function updateRecords(ids: string[], changes: PromptChanges): void {
+      const recordsById = new Map(get().promptRecords.map((record) => [record.id, record]));
+      const updatedAt = clock.getTimestamp();
       // Only a built-in prompt that has never been changed has no record.
-      const record =
-        get().promptRecords.find((candidate) => candidate.id === id) ?? BUILT_IN_DEFAULTS;
-      writeRecord({ ...record, ...changes, id, updatedAt: clock.getTimestamp() });
+      writeRecords(
+        ids.map((id) => ({
+          ...(recordsById.get(id) ?? BUILT_IN_DEFAULTS),
+          ...changes,
+          id,
+          updatedAt,
+        })),
+      );
     }
 
     return {
@@ -41,39 +51,44 @@ export function createPromptStore(database: Database, { clock, createId }: Recor
 
       addPrompt({ text, category }) {
         const timestamp = clock.getTimestamp();
-        writeRecord({
-          id: createId(),
-          builtIn: false,
-          text: normalizeSingleLine(text),
-          category,
-          enabled: true,
-          saved: false,
-          createdAt: timestamp,
-          updatedAt: timestamp,
-        });
+        writeRecords([
+          {
+            id: createId(),
+            builtIn: false,
+            text: normalizeSingleLine(text),
+            category,
+            enabled: true,
+            saved: false,
+            createdAt: timestamp,
+            updatedAt: timestamp,
+          },
+        ]);
       },
 
       editPrompt({ id, builtIn, originalText }, content) {
         const text = normalizeSingleLine(content.text);
-        if (builtIn) updateRecord(id, { text: text === originalText ? undefined : text });
-        else updateRecord(id, { text, category: content.category });
+        if (builtIn) updateRecords([id], { text: text === originalText ? undefined : text });
+        else updateRecords([id], { text, category: content.category });
       },
 
       setPromptsEnabled(prompts, enabled) {
-        for (const prompt of prompts) {
-          if (prompt.enabled !== enabled) updateRecord(prompt.id, { enabled });
-        }
+        const changedIds = prompts
+          .filter((prompt) => prompt.enabled !== enabled)
+          .map(({ id }) => id);
+        updateRecords(changedIds, { enabled });
       },
 
-      setPromptSaved: (promptId, saved) => updateRecord(promptId, { saved }),
+      setPromptSaved: (promptId, saved) => updateRecords([promptId], { saved }),
 
-      deleteCustomPrompt: (promptId) => updateRecord(promptId, { text: undefined }),
+      deleteCustomPrompt: (promptId) => updateRecords([promptId], { text: undefined }),
 
       resetBuiltInPrompts() {
-        for (const { id, builtIn, text, enabled } of get().promptRecords) {
-          const isChanged = text !== undefined || !enabled;
-          if (builtIn && isChanged) updateRecord(id, { text: undefined, enabled: true });
-        }
+        const changedIds = get()
+          .promptRecords.filter(
+            ({ builtIn, text, enabled }) => builtIn && (text !== undefined || !enabled),
+          )
+          .map(({ id }) => id);
+        updateRecords(changedIds, { text: undefined, enabled: true });
       },
     };
   });

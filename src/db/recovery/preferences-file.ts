@@ -39,19 +39,15 @@ export function updatePreferencesFile(storage: JournalStorage): void {
   storage.fileStore.writeFile(PREFERENCES_FILE_PATH, json);
 }
 
-/** Makes the stored settings, custom feelings and prompt changes equal to their recovery file. */
+/** Copies the settings, custom feelings and prompt changes from their recovery file. */
 export function recoverPreferences(storage: JournalStorage): void {
   const { records, preferenceKeys, fileStore } = storage;
   const preferences = readJsonFile(fileStore, PREFERENCES_FILE_PATH, preferencesSchema);
   if (!preferences) return;
 
-  const recordsByKey = getRecordsByKey(preferences);
-  for (const [key, value] of recordsByKey) {
+  for (const [key, value] of getRecordsByKey(preferences)) {
     records.queueWrite(key, value);
     preferenceKeys.add(key);
-  }
-  for (const key of getRecordsByKey(readStoredPreferences(storage)).keys()) {
-    if (!recordsByKey.has(key)) records.queueDeletion(key);
   }
 }
 

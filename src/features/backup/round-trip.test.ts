@@ -79,10 +79,10 @@ function storeJournal(services, { pages, feelingLabels, promptTexts, theme }) {
   for (const page of pages) storePage(services, page);
   const { database, settingsStore } = createStores(services);
   for (const label of feelingLabels) {
-    database.feelings.writeRecord({ ...CUSTOM_FEELING_FIXTURE, id: services.createId(), label });
+    database.feelings.writeRecords([{ ...CUSTOM_FEELING_FIXTURE, id: services.createId(), label }]);
   }
   for (const text of promptTexts) {
-    database.prompts.writeRecord({ ...CUSTOM_PROMPT_FIXTURE, id: services.createId(), text });
+    database.prompts.writeRecords([{ ...CUSTOM_PROMPT_FIXTURE, id: services.createId(), text }]);
   }
   const reminder = { ...DEFAULT_SETTINGS.reminder, hour: 7 };
   settingsStore.getState().updateSettings({ theme, reminder });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { getLayerKey, getPageKey } from '@/db/keys';
 import { storeSampleJournal } from '../../../dev/sample-journal/create-sample-journal';
-import { readJournal, storeLayerFixture } from '../../../test/fixtures';
+import { listRecordKeys, readJournal, storeLayerFixture } from '../../../test/fixtures';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services/test-services';
 
@@ -80,8 +80,7 @@ describe('a draft', () => {
     await pressControl('Discard draft');
     await pressControl('Discard');
 
-    const recordKeys = services.keyValueStore.listKeys().filter((key) => key.includes('/'));
-    expect(recordKeys).toEqual([]);
+    expect(listRecordKeys(services)).toEqual([]);
   });
 
   it('stays when its discarding is cancelled', async () => {

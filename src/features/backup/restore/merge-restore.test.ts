@@ -120,7 +120,7 @@ it('keeps a newer draft that exists only in memory', async () => {
 
 it('shows restored feelings without a relaunch', async () => {
   const [services, otherServices] = [createStorageServices(), createStorageServices()];
-  createBackupContext(otherServices).database.feelings.writeRecord(CUSTOM_FEELING_FIXTURE);
+  createBackupContext(otherServices).database.feelings.writeRecords([CUSTOM_FEELING_FIXTURE]);
   const context = createBackupContext(services);
 
   await restoreArchiveBytes(services, await exportArchiveBytes(otherServices), context);

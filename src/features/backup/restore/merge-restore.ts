@@ -11,8 +11,8 @@ import type { StagedRestore } from './stage-restore';
 function writePreferences(context: BackupContext, { preferences, archive }: StagedRestore): void {
   const { feelings, prompts, settings, journalReader } = context.database;
   try {
-    for (const feeling of preferences.feelings) feelings.writeRecord(feeling);
-    for (const prompt of preferences.prompts) prompts.writeRecord(prompt);
+    feelings.writeRecords(preferences.feelings);
+    prompts.writeRecords(preferences.prompts);
     if (preferences.settings) settings.writeSettings(preferences.settings);
     // Every page will come from this archive, so none of them is unexported.
     if (journalReader.listLayerEntries().length === 0) {

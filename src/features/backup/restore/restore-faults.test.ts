@@ -41,8 +41,8 @@ function createArchivedServices() {
   journalStore.getState().updateLayer(editedLayer.id, { note: 'Edited', snapshotPath });
   draftStore.getState().openDraft(draftLayer.id);
   draftStore.getState().completeDraft(draftLayer.id);
-  database.feelings.writeRecord(CUSTOM_FEELING_FIXTURE);
-  database.prompts.writeRecord(CUSTOM_PROMPT_FIXTURE);
+  database.feelings.writeRecords([CUSTOM_FEELING_FIXTURE]);
+  database.prompts.writeRecords([CUSTOM_PROMPT_FIXTURE]);
   settingsStore.getState().updateSettings({ theme: 'light' });
   return services;
 }
