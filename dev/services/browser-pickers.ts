@@ -65,6 +65,7 @@ export function createBrowserImagePicker(camera: CameraService): ImagePicker {
 }
 
 export const browserFilePicker: FilePicker = {
+  deleteCachedArchive() {},
   async pickArchive() {
     const file = await chooseFile('.zip');
     if (!file) return { status: 'cancelled' };

@@ -28,7 +28,7 @@ function commitChanges(runTransaction: UseStore, changes: Changes): Promise<void
 
 /**
  * Loads an IndexedDB database into a synchronous map that writes its changes back. A reload aborts
- * open transactions, so changes are also logged in localStorage until they are committed.
+ * open transactions, so uncommitted changes are logged in localStorage as the page unloads.
  */
 export async function loadPersistentMap<Value extends StoredValue>(
   name: string,
@@ -42,11 +42,11 @@ export async function loadPersistentMap<Value extends StoredValue>(
   let nextBatch: Changes = new Map();
   let lastCommit = Promise.resolve();
   let pendingBatchCount = 0;
+  let isUnloading = false;
 
   async function commitNextBatch(): Promise<void> {
     const commit = commitChanges(runTransaction, nextBatch);
     nextBatch = new Map();
-    writeLog(name, uncommittedChanges);
     await commit;
 
     pendingBatchCount -= 1;
@@ -58,11 +58,17 @@ export async function loadPersistentMap<Value extends StoredValue>(
   function recordChange(key: string, value: Value | null): void {
     if (nextBatch.size === 0) {
       pendingBatchCount += 1;
-      lastCommit = Promise.resolve().then(commitNextBatch);
+      lastCommit = new Promise((resolve) => setTimeout(resolve)).then(commitNextBatch);
     }
     nextBatch.set(key, value);
     uncommittedChanges.set(key, value);
+    if (isUnloading) writeLog(name, uncommittedChanges);
   }
+
+  window.addEventListener('pagehide', () => {
+    isUnloading = true;
+    writeLog(name, uncommittedChanges);
+  });
 
   // The browser asks for confirmation while changes too large for the log are uncommitted.
   window.addEventListener('beforeunload', (event) => {

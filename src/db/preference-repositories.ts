@@ -38,10 +38,12 @@ export function createPreferenceRepositories(
   ) {
     return {
       readAll: () => readCollection(storage, keyPrefix, schema),
-      writeRecords: (values: readonly Value[]) =>
+      writeRecords(values: readonly Value[]): void {
+        if (values.length === 0) return;
         runWrite(() => {
           for (const value of values) writePreference(keyPrefix + value.id, schema, value);
-        }),
+        });
+      },
     };
   }
 

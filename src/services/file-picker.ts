@@ -13,6 +13,8 @@ export type ArchiveResult =
 export type FilePicker = {
   /** Rejects when the file cannot be read or copied. Close one archive before picking another. */
   pickArchive(): Promise<ArchiveResult>;
+  /** Deletes the copy that remains when the app is killed while an archive is open. */
+  deleteCachedArchive(): void;
 };
 
 /** Android's document providers label a ZIP file with any of these. */
@@ -44,6 +46,7 @@ async function openCachedArchive(source: File): Promise<FileReader> {
 }
 
 export const deviceFilePicker: FilePicker = {
+  deleteCachedArchive,
   async pickArchive() {
     deleteCachedArchive();
     // The picker's own copying blocks the main thread, and on iOS leaves the inbox copy behind.

@@ -14,6 +14,11 @@ export type JournalState = JournalReader & {
   updateLayer(layerId: string, changes: LayerChanges): void;
   deleteLayer(layer: Pick<Layer, 'id' | 'pageId'>): void;
   deletePage(pageId: string): void;
+  /**
+   * Makes `listLayerEntries` constant until the returned function is called. During a bulk write,
+   * the mounted screens would otherwise sort the whole journal after each page.
+   */
+  freezeLayerList(): () => void;
 };
 
 export function createJournalStore(
@@ -21,7 +26,7 @@ export function createJournalStore(
   clock: Clock,
   draftStore: StoreApi<DraftState>,
 ) {
-  const store = createStore<JournalState>()(() => ({
+  const store = createStore<JournalState>()((set) => ({
     ...journalReader,
     revision: 0,
 
@@ -44,6 +49,12 @@ export function createJournalStore(
     deletePage(pageId) {
       journalWriter.deletePage(pageId);
       draftStore.getState().closeDrafts((draft) => draft.page.id === pageId);
+    },
+
+    freezeLayerList() {
+      const entries = journalReader.listLayerEntries();
+      set({ listLayerEntries: () => entries });
+      return () => set({ listLayerEntries: journalReader.listLayerEntries });
     },
   }));
 

@@ -116,6 +116,15 @@ describe('after the app is killed between the files and the record', () => {
     expect(readLayerFiles()).toEqual(['old', 'old thumbnail']);
   });
 
+  it('deletes nothing when the record is missing', () => {
+    services.keyValueStore.delete(getLayerKey(layer));
+    openStores();
+
+    writer.deleteUnreferencedFiles();
+
+    expect(readLayerFiles()).toHaveLength(4);
+  });
+
   it('deletes nothing when the record is unreadable', () => {
     services.keyValueStore.set(getLayerKey(layer), '{');
     openStores();

@@ -25,11 +25,10 @@ export function createSnapshotWriter(
 
   /** A draft whose write failed references two snapshots: one in memory and one in storage. */
   function finishChange(layerId: string): void {
-    const { readLayer, listLayerEntries } = journalStore.getState();
     const draft = draftStore.getState().openDrafts[layerId];
-    const storedLayer = readLayer(layerId);
-    const isUnreadable = !storedLayer && listLayerEntries().some(({ id }) => id === layerId);
-    if (isUnreadable) return;
+    const storedLayer = journalStore.getState().readLayer(layerId);
+    // A missing or unreadable record does not show that a file is unreferenced.
+    if (!storedLayer) return;
 
     const snapshotPaths = [storedLayer, draft?.layer].flatMap((layer) => layer?.snapshotPath ?? []);
     deleteOtherSnapshots(fileStore, layerId, snapshotPaths);

@@ -16,6 +16,7 @@ export function createTestFilePicker() {
 
   return {
     pickArchive,
+    deleteCachedArchive: jest.fn(),
     /** Makes the next pick return `bytes`. Returns the reader, whose `close` is a mock. */
     setNextArchive(bytes, fileName = 'journal.zip') {
       const reader = { ...createMemoryFileReader(bytes), close: jest.fn() };

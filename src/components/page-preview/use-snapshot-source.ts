@@ -3,6 +3,7 @@ import { getThumbnailPath } from '@/db/snapshot-files';
 import type { Layer } from '@/models/layer';
 import type { FileStore } from '@/services/file-store';
 import { useServices } from '@/services/services';
+import { useJournalStore } from '@/store/stores';
 import { enqueueThumbnail } from './thumbnail-queue';
 
 export type SnapshotResolution = 'full' | 'thumbnail';
@@ -38,13 +39,11 @@ export function useSnapshotSource(
   const isThumbnail = resolution === 'thumbnail';
   const path = snapshotPath && isThumbnail ? getThumbnailPath(snapshotPath) : snapshotPath;
 
-  const initialStatus = useMemo(
-    () => readFileStatus(fileStore, layer, path),
-    [fileStore, layer, path],
-  );
+  // Read after each journal change, because Restore can bring back a file at an unchanged path.
+  const storedStatus = useJournalStore(() => readFileStatus(fileStore, layer, path));
   // A recycled list row keeps its state, so an update names the path that it applies to.
   const [update, setUpdate] = useState<{ path?: string; status: FileStatus }>();
-  const status = update && update.path === path ? update.status : initialStatus;
+  const status = update && update.path === path ? update.status : storedStatus;
   const isRegenerating = status === 'missing' || status === 'damaged';
 
   useEffect(() => {

@@ -9,7 +9,8 @@ import type { LockStore } from './lock-store';
  */
 export function createLockAwareServices(services: Services, lockStore: LockStore): Services {
   const { runSystemScreen } = lockStore.getState();
-  const { camera, deviceAuthentication, imagePicker, reminderScheduler, sharing } = services;
+  const { camera, deviceAuthentication, filePicker, imagePicker, reminderScheduler, sharing } =
+    services;
 
   function getStatus(): AppStatus {
     const { isLocked, appStatus } = lockStore.getState();
@@ -29,7 +30,7 @@ export function createLockAwareServices(services: Services, lockStore: LockStore
       authenticateUser: (promptMessage) =>
         runSystemScreen(() => deviceAuthentication.authenticateUser(promptMessage)),
     },
-    filePicker: { pickArchive: () => runSystemScreen(services.filePicker.pickArchive) },
+    filePicker: { ...filePicker, pickArchive: () => runSystemScreen(filePicker.pickArchive) },
     imagePicker: {
       ...imagePicker,
       takePhoto: () => runSystemScreen(imagePicker.takePhoto),

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { tryWrite } from '@/db/try-write';
 import { useServices } from '@/services/services';
 import { deleteSharedExports } from './export/export-files';
 import { clearStaging } from './restore/snapshot-staging';
@@ -8,16 +9,13 @@ import { clearStaging } from './restore/snapshot-staging';
  * Mount it once per launch: a second mount would delete files that are in use.
  */
 export function BackupCleanup() {
-  const { fileStore } = useServices();
+  const { fileStore, filePicker } = useServices();
 
   useEffect(() => {
     clearStaging(fileStore);
-    try {
-      deleteSharedExports(fileStore);
-    } catch {
-      // The next launch tries again.
-    }
-  }, [fileStore]);
+    tryWrite(() => deleteSharedExports(fileStore));
+    tryWrite(filePicker.deleteCachedArchive);
+  }, [fileStore, filePicker]);
 
   return null;
 }

@@ -190,6 +190,14 @@ describe('Restore', () => {
     expect(reader.close).toHaveBeenCalledTimes(1);
   });
 
+  it('deletes the copy of a picked archive at the next launch', () => {
+    const services = createTestServices();
+
+    runLaunchCleanup(services);
+
+    expect(services.filePicker.deleteCachedArchive).toHaveBeenCalledTimes(1);
+  });
+
   it('deletes staged files at the next launch', () => {
     const services = createTestServices();
     services.fileStore.writeFile('restore/snapshot.jpg', 'photo');

@@ -43,17 +43,6 @@ function writePage(context: BackupContext, archive: Archive, stagedPage: StagedP
     .closeDrafts((draft) => changes.layers.some(({ layer }) => layer.id === draft.layer.id));
 }
 
-/**
- * Makes the mounted screens see a constant list of layers, until the returned function is called.
- * They would otherwise sort the whole journal after each page, in quadratic total time.
- */
-function freezeLayerList({ journalStore }: BackupContext): () => void {
-  const { listLayerEntries } = journalStore.getState();
-  const entries = listLayerEntries();
-  journalStore.setState({ listLayerEntries: () => entries });
-  return () => journalStore.setState({ listLayerEntries });
-}
-
 /** Writes one whole page at a time, so after an interruption the archive can be restored again. */
 export async function mergeRestore(
   context: BackupContext,
@@ -64,7 +53,7 @@ export async function mergeRestore(
   writePreferences(context, restore);
 
   const changedPages = restore.pages.filter(({ status }) => status !== 'unchanged');
-  const unfreezeLayerList = freezeLayerList(context);
+  const unfreezeLayerList = context.journalStore.getState().freezeLayerList();
   try {
     for (const [index, page] of changedPages.entries()) {
       await reportProgress(index / changedPages.length);
