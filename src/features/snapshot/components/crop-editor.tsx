@@ -9,6 +9,7 @@ import { Typography } from '@/components/typography';
 import { WHOLE_IMAGE_CORNERS } from '@/lib/snapshot/crop-geometry';
 import { getMaxCornerDistance } from '@/lib/tracking/corners';
 import type { Quad } from '@/models/geometry';
+import { MAX_TOOLBAR_FONT_SCALE } from '@/styles/tokens';
 import { useSaveSnapshot } from '../hooks/use-save-snapshot';
 import { getPhotoCorners, rotateCorners, rotateSelection } from '../utils/crop-selection';
 import type { Photo } from '../utils/snapshot-pipeline';
@@ -48,7 +49,12 @@ export function CropEditor({ layerId, photo }: { layerId: string; photo: Photo }
       }
     >
       <View style={styles.row}>
-        <Typography variant="callout" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+        <Typography
+          variant="callout"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+        >
           {t(sheetCorners ? 'snapshot.crop.detected' : 'snapshot.crop.notDetected')}
         </Typography>
       </View>
