@@ -80,6 +80,8 @@ export const layerSchema = z.object({
   isTimerEnabled: z.boolean().optional(),
   /** The sheet's corners, as fractions of the camera frame's width and height. */
   manualCorners: quadSchema.optional(),
+  /** The opacity of the previous layer on the Canvas. */
+  overlayOpacity: unitIntervalSchema.optional(),
   /** Reflection text as typed, which may be unconfirmed or over its limit. */
   draftText: z.object({ reflection: z.string(), material: z.string() }).optional(),
 });

@@ -78,6 +78,13 @@ export function generateDraft(
 }
 
 export function completeLayer(layer: Layer): Layer {
-  const { draftStep, isTimerEnabled, manualCorners, draftText, ...permanentFields } = layer;
+  const {
+    draftStep,
+    isTimerEnabled,
+    manualCorners,
+    overlayOpacity,
+    draftText,
+    ...permanentFields
+  } = layer;
   return { ...permanentFields, status: 'complete' };
 }

@@ -8,14 +8,15 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function OverlayOpacitySlider() {
   const { t } = useTranslation();
+  const { setOverlayOpacity, saveAlignment } = useCanvas().alignmentStore.getState();
   const opacity = useAlignmentStore((state) => state.overlayOpacity);
-  const setOverlayOpacity = useAlignmentStore((state) => state.setOverlayOpacity);
 
   return (
     <OpacitySlider
       accessibilityLabel={t('alignment.opacityLabel')}
       opacity={opacity}
       onChange={setOverlayOpacity}
+      onChangeEnd={saveAlignment}
     />
   );
 }

@@ -5,37 +5,44 @@ import { createAlignmentStore } from './alignment-store';
 const matchNumbers = (values) =>
   Object.fromEntries(Object.entries(values).map(([key, value]) => [key, expect.closeTo(value, 6)]));
 
-function createStoreFixture(alignTransform = IDENTITY_TRANSFORM) {
+function createStoreFixture(layer = { alignTransform: IDENTITY_TRANSFORM }) {
   const saveDraft = jest.fn();
-  const { getState } = createAlignmentStore(
-    { page: { paperAspect: 1 }, layer: { alignTransform } },
-    saveDraft,
-  );
+  const { getState } = createAlignmentStore({ page: { paperAspect: 1 }, layer }, saveDraft);
 
-  function saveTransform() {
+  function saveLayer() {
     getState().saveAlignment();
-    return saveDraft.mock.lastCall[0].alignTransform;
+    return saveDraft.mock.lastCall[0];
   }
 
-  return { getState, saveTransform };
+  return { getState, saveLayer };
 }
 
 it('saves the inverse of the previous layer’s movement', () => {
-  const { getState, saveTransform } = createStoreFixture();
+  const { getState, saveLayer } = createStoreFixture();
 
   getState().updateOverlayTransform({ tx: 0.2, scale: 2, rotation: Math.PI / 2 });
 
-  expect(saveTransform()).toEqual(
+  expect(saveLayer().alignTransform).toEqual(
     matchNumbers({ tx: 0, ty: 0.1, scale: 0.5, rotation: -Math.PI / 2 }),
   );
 });
 
 it('restores the previous layer’s movement from a saved alignTransform', () => {
-  const { getState } = createStoreFixture({ tx: 0, ty: 0.1, scale: 0.5, rotation: -Math.PI / 2 });
+  const { getState } = createStoreFixture({
+    alignTransform: { tx: 0, ty: 0.1, scale: 0.5, rotation: -Math.PI / 2 },
+  });
 
   expect(getState().overlayTransform).toEqual(
     matchNumbers({ tx: 0.2, ty: 0, scale: 2, rotation: Math.PI / 2 }),
   );
+});
+
+it('restores the previous layer’s opacity from the saved draft', () => {
+  const { getState, saveLayer } = createStoreFixture();
+
+  getState().setOverlayOpacity(0.2);
+
+  expect(createStoreFixture(saveLayer()).getState().overlayOpacity).toBe(0.2);
 });
 
 it('wraps a rotation of more than a half turn', () => {
@@ -48,7 +55,7 @@ it('wraps a rotation of more than a half turn', () => {
 
 describe('reference points', () => {
   it('map each mark on the paper to the same mark on the page', () => {
-    const { getState, saveTransform } = createStoreFixture();
+    const { getState, saveLayer } = createStoreFixture();
     const pageMarks = [
       { x: -0.2, y: -0.1 },
       { x: 0.3, y: 0.1 },
@@ -61,7 +68,7 @@ describe('reference points', () => {
     for (const index of [0, 1]) getState().setReferencePoint(index, pageMarks[index]);
     for (const index of [0, 1]) getState().alignReferencePoint(index, paperMarks[index]);
 
-    expect(paperMarks.map((mark) => applyTransform(saveTransform(), mark))).toEqual(
+    expect(paperMarks.map((mark) => applyTransform(saveLayer().alignTransform, mark))).toEqual(
       pageMarks.map(matchNumbers),
     );
   });

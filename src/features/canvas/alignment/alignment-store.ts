@@ -22,14 +22,14 @@ export type AlignmentState = {
   referencePoints: ReferencePoints;
   hasManualReferencePoints: boolean;
 
-  // These two are called on each frame of a drag and do not save; call `saveAlignment` at its end.
+  // These three are called on each frame of a drag and do not save; call `saveAlignment` at its end.
   updateOverlayTransform(changes: Partial<Transform>): void;
   /** Moves a reference point to `paperPoint`, and the previous layer with it. */
   alignReferencePoint(index: ReferenceIndex, paperPoint: Point): void;
+  setOverlayOpacity(opacity: number): void;
 
   /** Moves a reference point to the part of the previous layer that lies on `paperPoint`. */
   setReferencePoint(index: ReferenceIndex, paperPoint: Point): void;
-  setOverlayOpacity(opacity: number): void;
   resetAlignment(): void;
   saveAlignment(): void;
 };
@@ -48,7 +48,7 @@ export function createAlignmentStore({ page, layer }: Draft, saveDraft: SessionS
 
   return createStore<AlignmentState>()((set, get) => ({
     overlayTransform: invertTransform(layer.alignTransform),
-    overlayOpacity: INITIAL_OVERLAY_OPACITY,
+    overlayOpacity: layer.overlayOpacity ?? INITIAL_OVERLAY_OPACITY,
     ...defaultReferences,
 
     updateOverlayTransform(changes) {
@@ -77,6 +77,9 @@ export function createAlignmentStore({ page, layer }: Draft, saveDraft: SessionS
       saveDraft({ alignTransform: IDENTITY_TRANSFORM });
     },
 
-    saveAlignment: () => saveDraft({ alignTransform: invertTransform(get().overlayTransform) }),
+    saveAlignment() {
+      const { overlayTransform, overlayOpacity } = get();
+      saveDraft({ alignTransform: invertTransform(overlayTransform), overlayOpacity });
+    },
   }));
 }
