@@ -80,6 +80,7 @@ export const layerSchema = z.object({
   isTimerEnabled: z.boolean().optional(),
   /** The sheet's corners, as fractions of the camera frame's width and height. */
   manualCorners: quadSchema.optional(),
+  isStaticOfferDismissed: z.boolean().optional(),
   /** The opacity of the previous layer on the Canvas. */
   overlayOpacity: unitIntervalSchema.optional(),
   /** Reflection text as typed, which may be unconfirmed or over its limit. */

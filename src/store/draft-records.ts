@@ -82,6 +82,7 @@ export function completeLayer(layer: Layer): Layer {
     draftStep,
     isTimerEnabled,
     manualCorners,
+    isStaticOfferDismissed,
     overlayOpacity,
     draftText,
     ...permanentFields

@@ -70,7 +70,7 @@ export function createLiveStore({ page, layer }: Draft, saveDraft: SessionState[
     zoom: IDENTITY_ZOOM,
     isTorchEnabled: false,
     isFocusLocked: false,
-    isStaticOfferDismissed: layer.manualCorners !== undefined,
+    isStaticOfferDismissed: layer.isStaticOfferDismissed ?? false,
 
     applyPose(corners, status) {
       if (corners && status === 'tracking' && !get().hasManualCorners) {
@@ -88,8 +88,9 @@ export function createLiveStore({ page, layer }: Draft, saveDraft: SessionState[
     },
 
     saveManualCorners() {
-      const { sheetCorners, hasManualCorners } = get();
-      saveDraft({ manualCorners: hasManualCorners ? sheetCorners : undefined });
+      const { sheetCorners, hasManualCorners, isStaticOfferDismissed } = get();
+      const manualCorners = hasManualCorners ? sheetCorners : undefined;
+      saveDraft({ manualCorners, isStaticOfferDismissed });
     },
 
     redetectSheet() {
@@ -108,6 +109,10 @@ export function createLiveStore({ page, layer }: Draft, saveDraft: SessionState[
     resetZoom: () => set({ zoom: IDENTITY_ZOOM }),
     toggleTorch: () => set({ isTorchEnabled: !get().isTorchEnabled }),
     toggleFocusLock: () => set({ isFocusLocked: !get().isFocusLocked }),
-    dismissStaticOffer: () => set({ isStaticOfferDismissed: true }),
+
+    dismissStaticOffer() {
+      set({ isStaticOfferDismissed: true });
+      saveDraft({ isStaticOfferDismissed: true });
+    },
   }));
 }
