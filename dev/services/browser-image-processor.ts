@@ -4,10 +4,11 @@ import { limitImageSize } from '@/lib/snapshot/image-size';
 import type { Quad, Size } from '@/models/geometry';
 import type { ImageProcessor } from '@/services/images/image-processor';
 
-type Context = OffscreenCanvasRenderingContext2D;
+type Context = CanvasRenderingContext2D;
 
 function createContext({ width, height }: Size): Context {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`no 2d context is available at ${width} × ${height} px`);
   return context;
 }
@@ -37,9 +38,10 @@ function readImageData(context: Context): ImageData {
   return context.getImageData(0, 0, context.canvas.width, context.canvas.height);
 }
 
+/** Chromium runs `toBlob` as an idle task, which can wait for a second. `toDataURL` runs at once. */
 async function encodeJpeg(context: Context) {
-  const blob = await context.canvas.convertToBlob({ type: 'image/jpeg' });
-  return new Uint8Array(await blob.arrayBuffer());
+  const response = await fetch(context.canvas.toDataURL('image/jpeg'));
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 /** A 2d canvas has no perspective transform, so this copies the nearest source pixel. */
