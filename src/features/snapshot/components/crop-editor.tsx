@@ -6,23 +6,29 @@ import { Button } from '@/components/button';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScreenLayout } from '@/components/screen-layout';
 import { Typography } from '@/components/typography';
+import { usePaperAspect } from '@/hooks/use-paper-aspect';
 import { WHOLE_IMAGE_CORNERS } from '@/lib/snapshot/crop-geometry';
 import { getMaxCornerDistance } from '@/lib/tracking/corners';
 import type { Quad } from '@/models/geometry';
 import { MAX_TOOLBAR_FONT_SCALE } from '@/styles/tokens';
 import { useSaveSnapshot } from '../hooks/use-save-snapshot';
-import { getPhotoCorners, rotateCorners, rotateSelection } from '../utils/crop-selection';
+import {
+  createInitialSelection,
+  getPhotoCorners,
+  rotateCorners,
+  rotateSelection,
+} from '../utils/crop-selection';
 import type { Photo } from '../utils/snapshot-pipeline';
 import { CropStage } from './crop-stage';
 
 export function CropEditor({ layerId, photo }: { layerId: string; photo: Photo }) {
   const { t } = useTranslation();
   const { sheetCorners } = photo;
-  const { isSaving, saveSnapshot } = useSaveSnapshot(layerId, photo);
-  const [selection, setSelection] = useState({
-    turnCount: 0,
-    corners: sheetCorners ?? WHOLE_IMAGE_CORNERS,
-  });
+  const paperAspect = usePaperAspect(layerId);
+  const { isSaving, saveSnapshot } = useSaveSnapshot(layerId, photo, paperAspect);
+  const [selection, setSelection] = useState(() =>
+    createInitialSelection(sheetCorners, photo.previewSize, paperAspect),
+  );
   const isWholePhoto = getMaxCornerDistance(selection.corners, WHOLE_IMAGE_CORNERS) === 0;
   const canFitSheet = isWholePhoto && sheetCorners !== null;
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { usePaperAspect } from '@/hooks/use-paper-aspect';
 import { useSnapshotWriter } from '@/hooks/use-snapshot-writer';
 import type { Quad } from '@/models/geometry';
 import { clearPhotoCaches } from '@/services/images/photo-cache';
@@ -11,12 +10,11 @@ import { useOverlayStore } from '@/store/stores';
 import { createSnapshotImages, type Photo } from '../utils/snapshot-pipeline';
 
 /** Stores a snapshot and closes the screen. After a failure the screen stays open for a retry. */
-export function useSaveSnapshot(layerId: string, photo: Photo) {
+export function useSaveSnapshot(layerId: string, photo: Photo, paperAspect: number) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { imageProcessor } = useServices();
   const { setSnapshot } = useSnapshotWriter();
-  const paperAspect = usePaperAspect(layerId);
   const showToast = useOverlayStore((state) => state.showToast);
   const [isSaving, setIsSaving] = useState(false);
 

@@ -1,4 +1,5 @@
 import { mapQuad } from '@/lib/geometry/quad';
+import { measureSheetAspect, WHOLE_IMAGE_CORNERS } from '@/lib/snapshot/crop-geometry';
 import type { Quad, Size } from '@/models/geometry';
 
 export type CropSelection = {
@@ -7,6 +8,9 @@ export type CropSelection = {
   /** Fractions of the turned photo, clockwise from the top left. */
   corners: Quad;
 };
+
+/** A sheet whose sides have a lower ratio counts as square. */
+const MIN_OBLONG_RATIO = 1.1;
 
 /** Turns each point clockwise with the unit square. */
 function rotatePoints(corners: Quad, turnCount: number): Quad {
@@ -25,6 +29,29 @@ export function rotateCorners(corners: Quad, turnCount: number): Quad {
 
 export function rotateSelection({ turnCount, corners }: CropSelection): CropSelection {
   return { turnCount: (turnCount + 1) % 4, corners: rotateCorners(corners, 1) };
+}
+
+function hasOppositeOrientation(sheetAspect: number, paperAspect: number): boolean {
+  return (
+    Math.max(sheetAspect, paperAspect) > MIN_OBLONG_RATIO &&
+    Math.min(sheetAspect, paperAspect) < 1 / MIN_OBLONG_RATIO
+  );
+}
+
+/**
+ * Selects the detected sheet, in the orientation of its page. A phone that points straight down
+ * cannot sense its own orientation, so photos of a sheet are often sideways.
+ */
+export function createInitialSelection(
+  sheetCorners: Quad | null,
+  photoSize: Size,
+  paperAspect: number,
+): CropSelection {
+  if (!sheetCorners) return { turnCount: 0, corners: WHOLE_IMAGE_CORNERS };
+
+  const selection = { turnCount: 0, corners: sheetCorners };
+  const sheetAspect = measureSheetAspect(sheetCorners, photoSize, paperAspect);
+  return hasOppositeOrientation(sheetAspect, paperAspect) ? rotateSelection(selection) : selection;
 }
 
 export function rotateSize(size: Size, turnCount: number): Size {
