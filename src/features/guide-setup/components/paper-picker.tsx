@@ -6,26 +6,9 @@ import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { Typography } from '@/components/typography';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import {
-  getPaperAspect,
-  PAPER_FORMATS,
-  PAPER_ORIENTATIONS,
-  type PaperOrientation,
-} from '@/models/paper';
-import type { Settings } from '@/models/settings';
+import { getPaperAspect, PAPER_FORMATS, PAPER_ORIENTATIONS } from '@/models/paper';
 import { useSetting } from '@/store/stores';
-
-type Paper = Pick<Settings, 'paperFormat' | 'paperOrientation'>;
-
-/** A page stores only its aspect, and a resumed draft's may differ from the remembered paper. */
-function identifyPaper(paperAspect: number, defaultOrientation: PaperOrientation): Paper {
-  if (paperAspect === 1) return { paperFormat: 'square', paperOrientation: defaultOrientation };
-  const paperOrientation = paperAspect > 1 ? 'landscape' : 'portrait';
-  const paperFormat = PAPER_FORMATS.find(
-    (format) => getPaperAspect(format, paperOrientation) === paperAspect,
-  );
-  return { paperFormat: paperFormat ?? 'aSeries', paperOrientation };
-}
+import { identifyPaper, type Paper } from '../utils/identify-paper';
 
 type PaperPickerProps = { paperAspect: number; onChange(paperAspect: number): void };
 
@@ -34,6 +17,7 @@ export function PaperPicker({ paperAspect, onChange }: PaperPickerProps) {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
   const [isOpen, setIsOpen] = useState(false);
+  // A resumed draft's paper may differ from the one in the settings.
   const paper = identifyPaper(paperAspect, useSetting('paperOrientation'));
   const closeSheet = () => setIsOpen(false);
 

@@ -1,25 +1,29 @@
 import { formatGuideSvg } from '@/lib/guide/guide-svg';
 import type { GuideGeometry } from '@/models/guide-geometry';
-import { getPaperAspect } from '@/models/paper';
 import type { PageSize } from '@/services/printer';
+import { identifyPaper } from './identify-paper';
 
 const A4_SIZE: PageSize = { widthPt: 595, heightPt: 842 };
 const LETTER_SIZE: PageSize = { widthPt: 612, heightPt: 792 };
 /** The regions whose printers usually hold Letter paper. */
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-/** Light enough to disappear under a pencil line, and dark enough for regions to print. */
+/** A 28% tint, which is light enough to disappear under a pencil line. */
 const PRINT_COLOR = '#B8B8B8';
+/** Gives regions a 10% tint. Printers can drop a tint of 5% or less. */
+const PRINT_REGION_OPACITY = 0.35;
 /** Content of the full page height can round up to a second page. Only empty margin is clipped. */
 const CONTENT_HEIGHT_PERCENT = 98;
 
 function selectPageSize(paperAspect: number, regionCode: string | null): PageSize {
-  if (paperAspect === 1)
+  const { paperFormat, paperOrientation } = identifyPaper(paperAspect);
+  if (paperFormat === 'square') {
     return LETTER_REGION_CODES.includes(regionCode ?? '') ? LETTER_SIZE : A4_SIZE;
-
-  const orientation = paperAspect > 1 ? 'landscape' : 'portrait';
-  const size = paperAspect === getPaperAspect('letter', orientation) ? LETTER_SIZE : A4_SIZE;
-  return orientation === 'portrait' ? size : { widthPt: size.heightPt, heightPt: size.widthPt };
+  }
+  const size = paperFormat === 'letter' ? LETTER_SIZE : A4_SIZE;
+  return paperOrientation === 'portrait'
+    ? size
+    : { widthPt: size.heightPt, heightPt: size.widthPt };
 }
 
 /**
@@ -36,6 +40,7 @@ export function createPrintDocument(
   // Lengths are relative to the page's width, because web views scale absolute units in print.
   const heightPercentOfWidth = (CONTENT_HEIGHT_PERCENT * heightPt) / widthPt;
   const cutLine = paperAspect === 1 ? '<hr>' : '';
+  const svg = formatGuideSvg(geometry, paperAspect, PRINT_COLOR, PRINT_REGION_OPACITY);
 
   const html = `<!DOCTYPE html>
 <html>
@@ -50,7 +55,7 @@ svg { display: block; width: 100% }
 hr { margin: 0; border: 0; border-top: 1px dashed ${PRINT_COLOR} }
 </style>
 </head>
-<body><main>${formatGuideSvg(geometry, paperAspect, PRINT_COLOR)}${cutLine}</main></body>
+<body><main>${svg}${cutLine}</main></body>
 </html>`;
   return { html, pageSize };
 }
