@@ -18,7 +18,7 @@ type FeelingEditorProps = PropsWithChildren<{
 /** Its children are further actions, below the fields. */
 export function FeelingEditor({ feeling, onSaved, onClose, children }: FeelingEditorProps) {
   const { t } = useTranslation();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const { duplicate, ...form } = useFeelingForm(feeling);
 
   function getDuplicateMessage(): string | undefined {
@@ -29,7 +29,7 @@ export function FeelingEditor({ feeling, onSaved, onClose, children }: FeelingEd
   }
 
   function handleSave(): void {
-    guardWrite(() => {
+    runGuardedWrite(() => {
       const feelingId = form.saveFeeling();
       onSaved?.(feelingId);
       onClose();

@@ -10,12 +10,12 @@ type RemoveFeelingButtonProps = { feeling: CustomFeeling; onRemoved(feelingId: s
 
 export function RemoveFeelingButton({ feeling, onRemoved }: RemoveFeelingButtonProps) {
   const { t } = useTranslation();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const updateFeeling = useFeelingStore((state) => state.updateFeeling);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function removeFeeling(): void {
-    if (guardWrite(() => updateFeeling(feeling, { isRemoved: true }))) onRemoved(feeling.id);
+    if (runGuardedWrite(() => updateFeeling(feeling, { isRemoved: true }))) onRemoved(feeling.id);
   }
 
   return (

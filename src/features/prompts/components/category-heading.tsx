@@ -12,7 +12,7 @@ type CategoryHeadingProps = { category: PromptCategory; prompts: readonly Prompt
 /** A category's name, with a button that enables or disables the `prompts` listed under it. */
 export function CategoryHeading({ category, prompts }: CategoryHeadingProps) {
   const { t } = useTranslation();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const setPromptsEnabled = usePromptStore((state) => state.setPromptsEnabled);
   const hasEnabledPrompt = prompts.some((prompt) => prompt.enabled);
   const categoryLabel = t(`prompts.groups.${category}`);
@@ -27,7 +27,7 @@ export function CategoryHeading({ category, prompts }: CategoryHeadingProps) {
         variant="link"
         label={actionLabel}
         accessibilityLabel={`${actionLabel}: ${categoryLabel}`}
-        onPress={() => guardWrite(() => setPromptsEnabled(prompts, !hasEnabledPrompt))}
+        onPress={() => runGuardedWrite(() => setPromptsEnabled(prompts, !hasEnabledPrompt))}
       />
     </View>
   );

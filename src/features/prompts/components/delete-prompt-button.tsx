@@ -9,12 +9,13 @@ type DeletePromptButtonProps = { promptId: string; onDeleted(): void };
 
 export function DeletePromptButton({ promptId, onDeleted }: DeletePromptButtonProps) {
   const { t } = useTranslation();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const deleteCustomPrompt = usePromptStore((state) => state.deleteCustomPrompt);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deletePrompt(): void {
-    if (guardWrite(() => deleteCustomPrompt(promptId), t('common.deletionFailed'))) onDeleted();
+    if (runGuardedWrite(() => deleteCustomPrompt(promptId), t('common.deletionFailed')))
+      onDeleted();
   }
 
   return (

@@ -23,7 +23,7 @@ type PromptEditorProps = {
 
 export function PromptEditor({ prompt, initialCategory, onAdded, onClose }: PromptEditorProps) {
   const { t } = useTranslation();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const { addPrompt, editPrompt } = useStores().promptStore.getState();
   const initialText = prompt?.text ?? '';
   const replacedText = prompt?.edited ? prompt.originalText : undefined;
@@ -33,7 +33,7 @@ export function PromptEditor({ prompt, initialCategory, onAdded, onClose }: Prom
 
   function savePrompt(text: string): void {
     const content = { text, category };
-    if (!guardWrite(() => (prompt ? editPrompt(prompt, content) : addPrompt(content)))) return;
+    if (!runGuardedWrite(() => (prompt ? editPrompt(prompt, content) : addPrompt(content)))) return;
     onAdded?.(category);
     onClose();
   }

@@ -14,7 +14,7 @@ type PromptListItemProps = { prompt: Prompt; onEdit(prompt: Prompt): void };
 
 export function PromptListItem({ prompt, onEdit }: PromptListItemProps) {
   const { t } = useTranslation();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const setPromptsEnabled = usePromptStore((state) => state.setPromptsEnabled);
   const { isCompactWidth } = useCompactLayout();
   const { id, text, enabled, builtIn, edited } = prompt;
@@ -39,7 +39,7 @@ export function PromptListItem({ prompt, onEdit }: PromptListItemProps) {
         role="switch"
         aria-label={text}
         aria-checked={enabled}
-        onPress={() => guardWrite(() => setPromptsEnabled([prompt], !enabled))}
+        onPress={() => runGuardedWrite(() => setPromptsEnabled([prompt], !enabled))}
         style={styles.switch}
       >
         {/* The key stops the thumb from animating when the list recycles this row. */}

@@ -13,7 +13,7 @@ import { useStores } from '@/store/stores';
 /** A button that opens the actions on every prompt at once. */
 export function PromptsMenu() {
   const { t } = useTranslation();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const prompts = usePrompts();
   const { setPromptsEnabled, resetBuiltInPrompts } = useStores().promptStore.getState();
   const [openSheet, setOpenSheet] = useState<'menu' | 'resetConfirmation' | null>(null);
@@ -21,7 +21,7 @@ export function PromptsMenu() {
   const closeSheet = () => setOpenSheet(null);
 
   function runAction(writeChanges: () => void): void {
-    if (guardWrite(writeChanges)) closeSheet();
+    if (runGuardedWrite(writeChanges)) closeSheet();
   }
 
   return (
