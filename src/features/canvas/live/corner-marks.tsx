@@ -10,6 +10,7 @@ import { CANVAS_COLORS } from '@/styles/canvas-colors';
 import { useCanvas, useLiveStore } from '../canvas-context';
 import { AnimatedPath } from '../stage/animated-path';
 import { useProjectedValue } from '../stage/use-projected-value';
+import { selectSheetStatus } from './live-store';
 
 /** In paper widths. */
 const MARK_LENGTH = 0.07;
@@ -37,9 +38,8 @@ function formatCornerMarks(paperQuad: Quad, projectPoint: PointProjection): stri
 /** Shows where the page lies in the camera frame. The marks fade while the pose is only held. */
 export function CornerMarks() {
   const { paperAspect } = useCanvas().initialDraft.page;
-  const opacity = useLiveStore(({ status, hasManualCorners }) =>
-    status === 'tracking' || hasManualCorners ? 1 : HELD_POSE_OPACITY,
-  );
+  const status = useLiveStore(selectSheetStatus);
+  const opacity = status === 'tracking' || status === 'manual' ? 1 : HELD_POSE_OPACITY;
 
   const projectMarks = useCallback(
     (projectPoint: PointProjection) => formatCornerMarks(getPaperQuad(paperAspect), projectPoint),

@@ -53,6 +53,7 @@ it('shows the current tracking status', async () => {
   expect(screen.getByText('Tracking')).toBeOnTheScreen();
 
   await emitPose(services, TILTED_SHEET_CORNERS, 'unstable');
+  await advanceTime(700);
   expect(screen.getByText('Unstable')).toBeOnTheScreen();
 
   await emitPose(services, null, 'lost');

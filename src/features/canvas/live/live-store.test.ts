@@ -87,6 +87,56 @@ function createStoreFixture(layer = {}, paperAspect = A_SERIES_ASPECT) {
   return { getState, saveDraft };
 }
 
+describe('debouncedStatus', () => {
+  const FRAME_INTERVAL_MS = 66;
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  /** Each run is `[status, frameCount]`. Returns the values that `debouncedStatus` takes, in order. */
+  function getStatusChanges(...runs) {
+    const store = createLiveStore({ page: { paperAspect: A_SERIES_ASPECT }, layer: {} }, jest.fn());
+    const changes = [];
+    store.subscribe(({ debouncedStatus }, previousState) => {
+      if (debouncedStatus !== previousState.debouncedStatus) changes.push(debouncedStatus);
+    });
+    for (const status of runs.flatMap(([value, frameCount]) => Array(frameCount).fill(value))) {
+      store.getState().applyPose(status === 'lost' ? null : UPRIGHT_SHEET, status);
+      jest.advanceTimersByTime(FRAME_INTERVAL_MS);
+    }
+    return changes;
+  }
+
+  it('ignores one unstable frame', () => {
+    const changes = getStatusChanges(['tracking', 15], ['unstable', 1], ['tracking', 15]);
+
+    expect(changes).toEqual(['tracking']);
+  });
+
+  it('ignores one tracking frame', () => {
+    const changes = getStatusChanges(['unstable', 15], ['tracking', 1], ['unstable', 15]);
+
+    expect(changes).toEqual(['unstable']);
+  });
+
+  it('follows a status that lasts a second', () => {
+    const changes = getStatusChanges(['tracking', 15], ['unstable', 15], ['tracking', 15]);
+
+    expect(changes).toEqual(['tracking', 'unstable', 'tracking']);
+  });
+
+  it('follows a loss and a recovery at once', () => {
+    const changes = getStatusChanges(
+      ['tracking', 1],
+      ['unstable', 9],
+      ['lost', 1],
+      ['tracking', 1],
+    );
+
+    expect(changes).toEqual(['tracking', 'lost', 'tracking']);
+  });
+});
+
 describe('manual corners', () => {
   it('are not moved by a pose', () => {
     const { getState } = createStoreFixture({ manualCorners: UPRIGHT_SHEET });

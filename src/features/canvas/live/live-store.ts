@@ -10,10 +10,14 @@ import { getDefaultSheetCorners, orientSheetCorners, turnSheetCorners } from './
 
 /** A fraction of the frame, less than a pixel on a phone. A smaller movement is not redrawn. */
 const MIN_CORNER_MOVEMENT = 0.0005;
+/** Longer than the 600 ms for which the tracker reports 'unstable' before each 'lost'. */
+const STATUS_DEBOUNCE_MS = 700;
 
 export type LiveState = {
   /** `null` while the camera is off, and until its tracker first reports. */
   status: TrackingStatus | null;
+  /** `status` without brief changes between 'tracking' and 'unstable', which can last one frame. */
+  debouncedStatus: TrackingStatus | null;
   /** Fractions of the camera frame, clockwise from the page's top left corner. */
   sheetCorners: Quad;
   /** Whether the user has set `sheetCorners`, so that no pose moves them. */
@@ -29,7 +33,7 @@ export type LiveState = {
 
   /** Only a 'tracking' pose moves `sheetCorners`; the other statuses hold the last one. */
   applyPose: PoseListener;
-  clearStatus(): void;
+  setStatus(status: TrackingStatus | null): void;
   /** Called on each frame of a drag, and does not save; call `saveManualCorners` at its end. */
   setManualCorners(corners: Quad): void;
   saveManualCorners(): void;
@@ -47,8 +51,12 @@ export type LiveState = {
 export type LiveStore = ReturnType<typeof createLiveStore>;
 
 /** Returns the status to show, which is not the tracker's while the corners are manual. */
-export function selectSheetStatus({ status, hasManualCorners }: LiveState) {
-  return hasManualCorners ? 'manual' : status;
+export function selectSheetStatus({ debouncedStatus, hasManualCorners }: LiveState) {
+  return hasManualCorners ? 'manual' : debouncedStatus;
+}
+
+function hasPose(status: TrackingStatus | null): boolean {
+  return status === 'tracking' || status === 'unstable';
 }
 
 function getNextCorners(state: LiveState, trackedCorners: Quad, paperAspect: number): Quad {
@@ -61,8 +69,11 @@ function getNextCorners(state: LiveState, trackedCorners: Quad, paperAspect: num
 }
 
 export function createLiveStore({ page, layer }: Draft, saveDraft: SessionState['saveDraft']) {
+  let debounceTimeoutId: ReturnType<typeof setTimeout> | undefined;
+
   return createStore<LiveState>()((set, get) => ({
     status: null,
+    debouncedStatus: null,
     sheetCorners: layer.manualCorners ?? getDefaultSheetCorners(page.paperAspect),
     hasManualCorners: layer.manualCorners !== undefined,
     isSheetFound: false,
@@ -73,15 +84,22 @@ export function createLiveStore({ page, layer }: Draft, saveDraft: SessionState[
     isStaticOfferDismissed: layer.isStaticOfferDismissed ?? false,
 
     applyPose(corners, status) {
-      if (corners && status === 'tracking' && !get().hasManualCorners) {
-        const sheetCorners = getNextCorners(get(), corners, page.paperAspect);
-        set({ status, sheetCorners, isSheetFound: true });
-      } else {
-        set({ status, isSheetFound: get().isSheetFound && status !== 'lost' });
-      }
+      get().setStatus(status);
+      if (!corners || status !== 'tracking' || get().hasManualCorners) return;
+      set({ sheetCorners: getNextCorners(get(), corners, page.paperAspect), isSheetFound: true });
     },
 
-    clearStatus: () => set({ status: null, isSheetFound: false }),
+    setStatus(status) {
+      if (status === get().status) return;
+      set({ status, isSheetFound: get().isSheetFound && hasPose(status) });
+
+      clearTimeout(debounceTimeoutId);
+      if (hasPose(status) && hasPose(get().debouncedStatus)) {
+        debounceTimeoutId = setTimeout(() => set({ debouncedStatus: status }), STATUS_DEBOUNCE_MS);
+      } else {
+        set({ debouncedStatus: status });
+      }
+    },
 
     setManualCorners(sheetCorners) {
       set({ sheetCorners, hasManualCorners: true, isStaticOfferDismissed: true });

@@ -6,7 +6,7 @@ import type { LiveStore } from './live-store';
 
 /** Returns a tracker that reports to `liveStore`, and skips frames while its corners are manual. */
 function createLiveTracker(camera: CameraService, liveStore: LiveStore): PaperTracker {
-  const { applyPose, clearStatus } = liveStore.getState();
+  const { applyPose, setStatus } = liveStore.getState();
   const tracker = camera.createPaperTracker({ onPose: applyPose });
   const unsubscribe = liveStore.subscribe(({ redetectionCount }, previousState) => {
     if (redetectionCount !== previousState.redetectionCount) tracker.resetPose();
@@ -20,7 +20,7 @@ function createLiveTracker(camera: CameraService, liveStore: LiveStore): PaperTr
     dispose() {
       unsubscribe();
       tracker.dispose();
-      clearStatus();
+      setStatus(null);
     },
   };
 }

@@ -4,7 +4,6 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useServices } from '@/services/services';
 import { useControlsStore, useLiveStore } from '../canvas-context';
 import { StatusPill } from '../controls/status-pill';
-import { selectSheetStatus } from './live-store';
 
 /** A status must last this long to get a hint, so a passing hand gets none. */
 const HINT_DELAY_MS = 1200;
@@ -16,7 +15,7 @@ type HintedStatus = 'unstable' | 'lost';
 
 function useHintedStatus(): HintedStatus | null {
   const { clock } = useServices();
-  const status = useLiveStore(selectSheetStatus);
+  const status = useLiveStore((state) => (state.hasManualCorners ? null : state.status));
   const isCovered = useControlsStore((state) => state.sheet !== null);
   const [hintedStatus, setHintedStatus] = useState<HintedStatus | null>(null);
   const lastHintMs = useRef({ unstable: -Infinity, lost: -Infinity });
@@ -37,7 +36,7 @@ function useHintedStatus(): HintedStatus | null {
     return () => clearTimeout(timeoutId);
   }, [hintedStatus]);
 
-  return status === null || status === 'manual' ? null : hintedStatus;
+  return status === null ? null : hintedStatus;
 }
 
 /** Brief advice for a sheet that is Unstable or Lost. */
