@@ -96,7 +96,8 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
     ],
     ['expo-image-picker', { microphonePermission: false }],
-    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    // A right-to-left layout swaps `left` and `right`, which mirrors sliders and corner handles.
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS), supportsRTL: false }],
     ['expo-notifications', { icon: `${IMAGE_DIRECTORY}/notification-icon.png`, color: '#C09040' }],
     [
       'expo-splash-screen',

@@ -35,16 +35,17 @@ export function RootNavigator() {
   const recordTransition = useOverlayStore((state) => state.recordTransition);
 
   return (
-    <NavigationContainer
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       {isReady && <ReminderEffects />}
       <OverlayHost>
         <Stack.Navigator
           screenListeners={{ focus: recordTransition }}
-          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'none' : 'default',
+            // By default, iOS 26 goes back on a swipe anywhere, which competes with sliders and handles.
+            fullScreenGestureEnabled: false,
+          }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="CheckIn" component={CheckInScreen} />

@@ -26,3 +26,7 @@ it.each([
 
   expect(failingPairs).toEqual([]);
 });
+
+it.each(Object.keys(THEMES))('gives the %s theme a shadow that is not transparent', (themeName) => {
+  expect(chroma(THEMES[themeName].colors.shadow).alpha()).toBeGreaterThan(0);
+});

@@ -19,7 +19,8 @@ const darkColors = {
   danger: '#FF6961',
   thumb: '#FFFFFF',
   backdrop: '#000000A6',
-  shadow: '#00000000',
+  /** Never transparent black: Unistyles drops that colour, and the shadow is then opaque. */
+  shadow: '#00000038',
 };
 
 type ThemeColors = typeof darkColors;
