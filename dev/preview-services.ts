@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { createPreviewCamera } from './camera/preview-camera';
+import { createBrowserAccessibility } from './services/browser-accessibility';
 import { browserAppState } from './services/browser-app-state';
 import { createBrowserAuthentication } from './services/browser-authentication';
 import { createBrowserFileStore } from './services/browser-file-store';
@@ -47,6 +48,8 @@ export function createPreviewServices(
       isBlocked: query.get('notifications') === 'blocked',
     }),
     TimePicker: BrowserTimePicker,
+    accessibility: createBrowserAccessibility(),
+    appearance: { setColorScheme() {} },
     appState,
     clock,
     createId: randomUUID,

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { failMethod } from '../test/fixtures';
 import { openTab, pressControl, renderApp } from '../test/render-app';
 import { createTestServices } from '../test/services/test-services';
+import { storeSettings } from '../test/stored-settings';
 
 it('opens a tab from the tab bar', async () => {
   await renderApp();
@@ -36,4 +37,13 @@ describe('after an error during rendering', () => {
 
     expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
   });
+});
+
+it('gives system dialogs the chosen theme', async () => {
+  const services = createTestServices();
+  storeSettings(services, { theme: 'dark' });
+
+  await renderApp(services);
+
+  expect(services.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
 });

@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type Text, View } from 'react-native';
+import { type Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useServices } from '@/services/services';
 import { DURATIONS_MS } from '@/styles/tokens';
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
@@ -14,15 +15,16 @@ type PanelHeaderProps = { title: string; isCovered: boolean; onClose(): void };
 /** The title of a sheet or drawer, which takes screen reader focus when it becomes the top panel. */
 export function PanelHeader({ title, isCovered, onClose }: PanelHeaderProps) {
   const { t } = useTranslation();
+  const { accessibility } = useServices();
   const titleRef = useRef<Text>(null);
 
   useEffect(() => {
     if (isCovered) return;
     const timeoutId = setTimeout(() => {
-      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, 'focus');
+      if (titleRef.current) accessibility.focusView(titleRef.current);
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [isCovered]);
+  }, [isCovered, accessibility]);
 
   return (
     <View style={styles.header}>

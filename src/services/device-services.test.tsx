@@ -1,7 +1,7 @@
 import '@shopify/react-native-skia/jestSetup';
-import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../test/render-app';
-import { createDeviceServices } from './device-services';
+import { render, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import { advanceTime, openTab, pressControl } from '../../test/render-app';
 
 // Under Jest, react-native-mmkv returns an in-memory instance but still imports Nitro.
 jest.mock('react-native-nitro-modules', () => ({}));
@@ -15,8 +15,35 @@ jest.mock('expo-notifications', () => ({
 // On Android, importing the time picker requires its native module.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 
-it('launches the app on the phone services', async () => {
-  await renderApp(createDeviceServices());
+/** Evaluates index.ts, and returns the component that it registers. */
+function loadRootComponent() {
+  const registerComponentSpy = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  const [, getRootComponent] = registerComponentSpy.mock.calls.find(([name]) => name === 'main');
+  return getRootComponent();
+}
 
-  expect(screen.getByLabelText('Prompts')).toBeOnTheScreen();
+const RootComponent = loadRootComponent();
+
+async function launchApp() {
+  render(<RootComponent />);
+  await advanceTime();
+}
+
+it('launches from index.ts to the Journal', async () => {
+  await launchApp();
+
+  expect(screen.getByLabelText('Journal')).toBeSelected();
+});
+
+it('reads a changed setting from the device store after a relaunch', async () => {
+  await launchApp();
+  await openTab('Settings');
+  await pressControl('Quiet timer by default', 'switch');
+  screen.unmount();
+
+  await launchApp();
+  await openTab('Settings');
+
+  expect(screen.getByRole('switch', { name: 'Quiet timer by default' })).toBeChecked();
 });

@@ -1,6 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 import { randomUUID } from 'expo-crypto';
+import { deviceAccessibility } from './accessibility';
 import { deviceAppState } from './app-state';
+import { deviceAppearance } from './appearance';
 import { createDeviceCamera } from './camera/device-camera';
 import { systemClock } from './clock';
 import { deviceAuthentication } from './device-authentication';
@@ -34,6 +36,8 @@ export function createDeviceServices(): Services {
     screenProtection: deviceScreenProtection,
     reminderScheduler: createDeviceReminderScheduler(),
     TimePicker: DeviceTimePicker,
+    accessibility: deviceAccessibility,
+    appearance: deviceAppearance,
     appState: deviceAppState,
     clock: systemClock,
     createId: randomUUID,

@@ -1,5 +1,7 @@
 import { type ComponentType, createContext, use } from 'react';
+import type { AccessibilityService } from './accessibility';
 import type { AppStateService } from './app-state';
+import type { AppearanceService } from './appearance';
 import type { CameraService } from './camera/camera';
 import type { Clock } from './clock';
 import type { DeviceAuthentication } from './device-authentication';
@@ -28,6 +30,8 @@ export type Services = {
   screenProtection: ScreenProtection;
   reminderScheduler: ReminderScheduler;
   TimePicker: ComponentType<TimePickerProps>;
+  accessibility: AccessibilityService;
+  appearance: AppearanceService;
   appState: AppStateService;
   clock: Clock;
   /** Returns a random UUID. */

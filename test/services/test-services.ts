@@ -1,3 +1,4 @@
+import { deviceAccessibility } from '@/services/accessibility';
 import { createScriptedCamera } from '../../dev/camera/scripted-camera';
 import { createStorageServices } from './storage-services';
 import { createTestAppState } from './test-app-state';
@@ -21,6 +22,9 @@ export function createTestServices(overrides = {}) {
     screenProtection: { setEnabled: jest.fn(async () => {}) },
     reminderScheduler: createTestReminderScheduler(),
     TimePicker: jest.fn(() => null),
+    // React Native's Jest preset mocks the `AccessibilityInfo` that this calls.
+    accessibility: deviceAccessibility,
+    appearance: { setColorScheme: jest.fn() },
     appState: createTestAppState(),
     ...overrides,
   };

@@ -7,6 +7,7 @@ import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 import { UnistylesRuntime } from 'react-native-unistyles';
 import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 import { selectLanguage } from '@/i18n/language';
+import { useServices } from '@/services/services';
 import { useSetting } from '@/store/stores';
 import { THEMES } from '@/styles/themes';
 import { useSystemHighContrast } from './use-system-high-contrast';
@@ -23,9 +24,15 @@ function useThemeName(): keyof typeof THEMES {
 
 /** Applies the theme, motion and language from Settings and the system to the whole app. */
 export function AppearanceEffects() {
+  const { appearance } = useServices();
+  const themePreference = useSetting('theme');
   const themeName = useThemeName();
   const isMotionReduced = useIsMotionReduced();
   const language = selectLanguage(useSetting('language'), useLocales());
+
+  useLayoutEffect(() => {
+    appearance.setColorScheme(themePreference);
+  }, [appearance, themePreference]);
 
   useLayoutEffect(() => {
     UnistylesRuntime.setTheme(themeName);
