@@ -75,18 +75,21 @@ export function blendCharacters(
     getMean(characters.map(getValue));
   return {
     elementMix: Object.fromEntries(
-      ELEMENT_TYPES.map((type) => [type, blendValues((item) => getElementShare(item, type))]),
+      ELEMENT_TYPES.map((type) => [
+        type,
+        blendValues((character) => getElementShare(character, type)),
+      ]),
     ),
-    dominantMotifs: characters.flatMap((item) => item.dominantMotifs),
-    supportMotifs: characters.flatMap((item) => item.supportMotifs),
-    compositions: characters.flatMap((item) => item.compositions),
-    directionsDegrees: characters.flatMap((item) => item.directionsDegrees),
-    curvature: blendValues((item) => item.curvature),
-    rhythm: blendValues((item) => item.rhythm),
-    irregularity: blendValues((item) => item.irregularity),
-    weight: blendValues((item) => item.weight),
-    size: blendValues((item) => item.size),
-    spacing: blendValues((item) => item.spacing),
-    verticalBias: blendValues((item) => item.verticalBias),
+    dominantMotifs: characters.flatMap((character) => character.dominantMotifs),
+    supportMotifs: characters.flatMap((character) => character.supportMotifs),
+    compositions: characters.flatMap((character) => character.compositions),
+    directionsDegrees: characters.flatMap((character) => character.directionsDegrees),
+    curvature: blendValues((character) => character.curvature),
+    rhythm: blendValues((character) => character.rhythm),
+    irregularity: blendValues((character) => character.irregularity),
+    weight: blendValues((character) => character.weight),
+    size: blendValues((character) => character.size),
+    spacing: blendValues((character) => character.spacing),
+    verticalBias: blendValues((character) => character.verticalBias),
   };
 }

@@ -41,7 +41,7 @@ export function getMarkBounds(marks: Mark[]): Bounds {
   return { x, y, halfWidth: halfWidth + dotRadius, halfHeight: halfHeight + dotRadius };
 }
 
-/** Scales `marks` about `source`, then moves `source` to `target`. No dot shrinks to a speck. */
+/** Scales `marks` about `source`, then moves `source` to `target`. Dot radii are clamped. */
 export function transformMarks(marks: Mark[], source: Point, target: Point, scale: number): Mark[] {
   return marks.map((mark) => {
     const points = mark.points.map(({ x, y }) => ({

@@ -53,13 +53,14 @@ function adaptMotif(cell: Cell): Cell {
   const { type, minWidth, aspectRange } = cell.motif;
   const width = getCellWidth(cell);
   const length = getArea(cell.bounds) / width;
-  if (minWidth > Math.min(width, length / aspectRange[0]))
+  if (minWidth > Math.min(width, length / aspectRange[0])) {
     return { ...cell, motif: NARROW_MOTIFS[type] };
+  }
   const isTooSlender = isSlenderMotif(cell.motif) && BROAD_MOTIFS[type].minWidth <= width;
   return isTooSlender ? { ...cell, motif: BROAD_MOTIFS[type] } : cell;
 }
 
-/** The first motifs each lead a panel. Every further one takes a strip of the roomiest panel. */
+/** The first motifs each lead a panel. Every further one takes a strip of the widest panel. */
 export function createCells(motifs: Motif[], panels: Bounds[]): Cell[] {
   const leadCells = panels.map((bounds, index) => ({ motif: motifs[index], bounds }));
   const getRelativeWidth = (cell: Cell) =>

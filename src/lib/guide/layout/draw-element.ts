@@ -57,10 +57,10 @@ export function fitElement(
   );
   const halfWidth = bounds.halfWidth * scale;
   const halfHeight = bounds.halfHeight * scale;
-  const slackX = panel.halfWidth - halfWidth;
-  const slackY = panel.halfHeight - halfHeight;
-  const x = clampNumber(target.x, panel.x - slackX, panel.x + slackX);
-  const y = clampNumber(target.y, panel.y - slackY, panel.y + slackY);
+  const maxOffsetX = panel.halfWidth - halfWidth;
+  const maxOffsetY = panel.halfHeight - halfHeight;
+  const x = clampNumber(target.x, panel.x - maxOffsetX, panel.x + maxOffsetX);
+  const y = clampNumber(target.y, panel.y - maxOffsetY, panel.y + maxOffsetY);
   return {
     type: element.type,
     marks: transformMarks(element.marks, bounds, { x, y }, scale),

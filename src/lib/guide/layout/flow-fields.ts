@@ -18,12 +18,12 @@ export function createVortexFlow(center: Point, angle: number): FlowField {
 
 /** Parallel lanes that share one long S-curve. */
 function createCurrent({ focus, angle, curvature }: FlowOptions, random: Random): Flows {
-  const swing = interpolateNumber(0.05, 0.75, curvature);
+  const amplitude = interpolateNumber(0.05, 0.75, curvature);
   const frequency = FULL_TURN / random.getNumber(1500, 2300);
   const phase = random.getNumber(0, FULL_TURN);
   const flow: FlowField = ({ x, y }) => {
     const distance = (x - focus.x) * Math.cos(angle) + (y - focus.y) * Math.sin(angle);
-    return angle + swing * Math.sin(frequency * distance + phase);
+    return angle + amplitude * Math.sin(frequency * distance + phase);
   };
   return { dominantFlow: flow, supportFlow: flow };
 }

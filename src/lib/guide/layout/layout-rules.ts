@@ -25,8 +25,9 @@ function isTraceableStroke(points: Point[]): boolean {
     const length = getDistance(points[index - 1], points[index]);
     const turn = Math.abs(getAngleDifference(previousAngle, angle));
     const radius = Math.sqrt(previousLength * length) / turn;
-    if (turn > MAX_TURN_ANGLE || radius < MIN_TURN_RADIUS || length < MIN_POINT_SPACING)
+    if (turn > MAX_TURN_ANGLE || radius < MIN_TURN_RADIUS || length < MIN_POINT_SPACING) {
       return false;
+    }
     previousAngle = angle;
     previousLength = length;
     totalLength += length;
@@ -34,7 +35,7 @@ function isTraceableStroke(points: Point[]): boolean {
   return totalLength >= MIN_STROKE_LENGTH;
 }
 
-/** Returns false when a stroke has a cusp or is a mere speck. */
+/** Returns false when a stroke has a cusp or is shorter than `MIN_STROKE_LENGTH`. */
 export function isTraceable({ marks }: PlacedElement): boolean {
   return marks.every((mark) => mark.kind !== 'stroke' || isTraceableStroke(mark.points));
 }
@@ -43,7 +44,7 @@ export function isOffCenter({ bounds }: PlacedElement): boolean {
   return getDistance(ORIGIN, bounds) >= MIN_DOMINANT_OFFSET;
 }
 
-/** Returns false when the elements bunch in one part of `area`. Larger elements must span more of it. */
+/** Returns false when the elements cluster in one part of `area`. Larger elements must span more of it. */
 export function isBalanced(elements: PlacedElement[], area: Bounds): boolean {
   const coverage = getSum(elements.map((element) => element.area)) / getArea(area);
   const minSpan = Math.min(0.86, 0.87 * Math.sqrt(coverage));

@@ -43,8 +43,9 @@ export function createLayoutState(
 
 export function addElement(state: LayoutState, element: PlacedElement): void {
   state.elements.push(element);
-  if (element.type !== 'region' || state.elements.length === 1)
+  if (element.type !== 'region' || state.elements.length === 1) {
     state.inkField.addInk(sampleInk(element.marks));
+  }
 }
 
 export function getCenterOfMass(elements: PlacedElement[]): Point {

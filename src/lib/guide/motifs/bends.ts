@@ -7,7 +7,7 @@ type BendOptions = {
   /** The radius at the apex of each bend. */
   radii: number[];
   /** The steepest direction, in radians from the x axis. */
-  swingAngle: number;
+  maxAngle: number;
   /** How much wider a bend is at its ends than at its apex: 0 gives circular arcs. */
   easing: number;
 };
@@ -15,14 +15,14 @@ type BendOptions = {
 const MAX_STEP_ANGLE = 26 * RADIANS_PER_DEGREE;
 
 /** Returns a path that winds to alternate sides along the x axis. */
-export function traceBends({ radii, swingAngle, easing }: BendOptions, random: Random): Point[] {
+export function traceBends({ radii, maxAngle, easing }: BendOptions, random: Random): Point[] {
   const side = random.getSign();
   const getEndShare = () => random.getNumber(0.2, 0.7);
   let point = ORIGIN;
-  let angle = -side * swingAngle * getEndShare();
+  let angle = -side * maxAngle * getEndShare();
   const path = radii.flatMap((radius, index) => {
     const share = index === radii.length - 1 ? getEndShare() : random.getNumber(0.9, 1);
-    const turn = side * (-1) ** index * swingAngle * share - angle;
+    const turn = side * (-1) ** index * maxAngle * share - angle;
     const stepCount = Math.ceil(Math.abs(turn) / MAX_STEP_ANGLE);
     const stepAngle = turn / stepCount;
     return Array.from({ length: stepCount }, (_, step) => {

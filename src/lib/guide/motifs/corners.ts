@@ -10,11 +10,11 @@ const MAX_EDGE_SHARE = 0.42;
 function roundCorner(previous: Point, corner: Point, next: Point, maxRadius: number): Point[] {
   const entryAngle = getAngle(previous, corner);
   const turn = getAngleDifference(entryAngle, getAngle(corner, next));
-  const reachPerRadius = Math.tan(Math.abs(turn) / 2);
+  const tangentLengthPerRadius = Math.tan(Math.abs(turn) / 2);
   const shorterEdge = Math.min(getDistance(previous, corner), getDistance(corner, next));
-  const radius = Math.min(maxRadius, (MAX_EDGE_SHARE * shorterEdge) / reachPerRadius);
+  const radius = Math.min(maxRadius, (MAX_EDGE_SHARE * shorterEdge) / tangentLengthPerRadius);
   const inwardAngle = entryAngle + (Math.sign(turn) * Math.PI) / 2;
-  const entry = movePoint(corner, entryAngle, -radius * reachPerRadius);
+  const entry = movePoint(corner, entryAngle, -radius * tangentLengthPerRadius);
   const center = movePoint(entry, inwardAngle, radius);
   return sampleCurve(
     inwardAngle,

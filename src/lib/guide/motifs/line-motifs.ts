@@ -133,11 +133,11 @@ function drawPlume(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   const curves = createGradedFractions(strokeCount, style.irregularity, random).map(
     (fraction, index) => {
       const side = index % 2 === 0 ? wideSide : -wideSide;
-      const reach =
+      const amplitude =
         getSize(fraction) * (1 - 0.65 * fraction ** 3) * (side === wideSide ? 1 : narrowShare);
       return sampleCurve(0, random.getNumber(0.85, 1), 2, (progress) => ({
         x: fraction * (1 - strokeShare) + strokeShare * progress,
-        y: side * (0.07 + reach * progress * (1 + flare * (progress - 1))),
+        y: side * (0.07 + amplitude * progress * (1 + flare * (progress - 1))),
       }));
     },
   );

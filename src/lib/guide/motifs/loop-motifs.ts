@@ -73,16 +73,16 @@ function drawFlourish(frame: Frame, style: MotifStyle, random: Random): Mark[] {
 }
 
 /** Returns the four extreme points of each ring, in a chain that thins out along the x axis. */
-function createRingChain(ringCount: number, swingAngle: number, random: Random): Point[][] {
+function createRingChain(ringCount: number, maxAngle: number, random: Random): Point[][] {
   const baseAngle = random.getBoolean(0.2) ? Math.PI : 0;
-  const swingFrequency = random.getSign() * random.getNumber(0.8, 2.4);
+  const frequency = random.getSign() * random.getNumber(0.8, 2.4);
   const finalRadius = random.getNumber(0.2, 0.36);
   let center = ORIGIN;
   let previousRadius = 0;
   return createSeries(ringCount, (fraction, index) => {
     const radius = finalRadius ** fraction * (index === 0 ? 1.2 : random.getNumber(0.6, 1.1));
     const distance = (previousRadius + radius) * interpolateNumber(0.6, 1.7, fraction ** 2);
-    center = movePoint(center, baseAngle + swingAngle * Math.cos(swingFrequency * index), distance);
+    center = movePoint(center, baseAngle + maxAngle * Math.cos(frequency * index), distance);
     previousRadius = radius;
     return [0, 1, 2, 3].map((quarter) => movePoint(center, (quarter * FULL_TURN) / 4, radius));
   });

@@ -27,8 +27,8 @@ function drawMeander(frame: Frame, style: MotifStyle, random: Random): Mark[] {
     4,
     (fraction) => Math.exp(growth * fraction) * random.getNumber(0.85, 1.15),
   );
-  const swingAngle = interpolateNumber(1.7, 2.1, style.curvature);
-  const path = traceBends({ radii, swingAngle, easing: 2.2 }, random);
+  const maxAngle = interpolateNumber(1.7, 2.1, style.curvature);
+  const path = traceBends({ radii, maxAngle, easing: 2.2 }, random);
   const direction = random.getSign();
   const [curve] = fitCurvesToFrame(
     [path.map(({ x, y }) => ({ x: direction * x, y }))],
@@ -55,7 +55,7 @@ function drawRibbon(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   const path = traceBends(
     {
       radii: createSeries(bendCount, getRadius),
-      swingAngle: interpolateNumber(1.15, 1.9, style.curvature),
+      maxAngle: interpolateNumber(1.15, 1.9, style.curvature),
       easing: 0.8,
     },
     random,
@@ -98,9 +98,9 @@ function drawArcs(frame: Frame, style: MotifStyle, random: Random): Mark[] {
   const boldIndex = random.getInteger(0, 2);
   const arcs = createGradedFractions(arcCount, style.irregularity, random).map(
     (fraction, index) => {
-      const getReach = () => halfAngle * (index === 0 ? 0.9 : random.getNumber(0.6, 1.1));
-      const startAngle = apexAngle + twist * fraction - getReach();
-      const endAngle = apexAngle + twist * fraction + getReach();
+      const getHalfSpan = () => halfAngle * (index === 0 ? 0.9 : random.getNumber(0.6, 1.1));
+      const startAngle = apexAngle + twist * fraction - getHalfSpan();
+      const endAngle = apexAngle + twist * fraction + getHalfSpan();
       const stepCount = ((endAngle - startAngle) / FULL_TURN) * (getPointsPerTurn(frame.width) + 2);
       return sampleCurve(startAngle, endAngle, stepCount, (angle) =>
         movePoint(ORIGIN, angle, interpolateNumber(1, 0.62 - 0.045 * arcCount, fraction)),

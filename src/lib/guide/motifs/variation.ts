@@ -16,9 +16,9 @@ export function getRepeatCount(
 /** Returns a size profile that rises from `minimum` to a single off-centre peak of 1. */
 export function createEnvelope(minimum: number, random: Random): Profile {
   const peak = 0.5 + random.getSign() * random.getNumber(0.08, 0.4);
-  const reach = Math.max(peak, 1 - peak);
+  const halfPeriod = Math.max(peak, 1 - peak);
   return (fraction) =>
-    interpolateNumber(minimum, 1, 0.5 + 0.5 * Math.cos((Math.PI * (fraction - peak)) / reach));
+    interpolateNumber(minimum, 1, 0.5 + 0.5 * Math.cos((Math.PI * (fraction - peak)) / halfPeriod));
 }
 
 /** Returns the integral of a slowly changing profile from 0, by Simpson's rule. */
