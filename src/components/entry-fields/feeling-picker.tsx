@@ -15,7 +15,7 @@ import { CustomFeelingActions } from '../custom-feelings/custom-feeling-actions'
 import { HintAnchor } from './hint-anchor';
 import { useLimitedSelection } from './use-limited-selection';
 
-/** Leaves room for the hint above a short label's chip. */
+/** Leaves room for the hint on a short label's chip. */
 const MIN_CUSTOM_CHIP_WIDTH_PT = 108;
 
 type FeelingPickerProps = { feelingIds: string[]; onChange(feelingIds: string[]): void };
@@ -49,6 +49,7 @@ export function FeelingPicker({ feelingIds, onChange }: FeelingPickerProps) {
     return (
       <HintAnchor
         key={feelingId}
+        placement="cover"
         hint={refusal?.choice === feelingId ? t('checkInFields.feelingLimit') : undefined}
       >
         <Chip

@@ -4,21 +4,33 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { Typography } from '../typography';
 
-/** Shows `hint` as a tooltip above `children`. It takes no space in the layout, and no touches. */
-export function HintAnchor({ hint, children }: PropsWithChildren<{ hint: string | undefined }>) {
+type HintAnchorProps = PropsWithChildren<{
+  hint: string | undefined;
+  /** 'cover' stays visible when `children` are at the top edge of a scroll view. */
+  placement?: 'above' | 'cover';
+}>;
+
+/** Shows `hint` as a tooltip of `children`. It takes no space in the layout, and no touches. */
+export function HintAnchor({ hint, placement = 'above', children }: HintAnchorProps) {
+  const isAbove = placement === 'above';
   useAnnouncement(hint);
 
   return (
     <View>
       {children}
       {hint !== undefined && (
-        <View style={styles.tooltip}>
-          <View style={styles.body}>
-            <Typography role="alert" variant="caption" color="background" isCentered>
+        <View style={[styles.tooltip, styles[placement]]}>
+          <View style={[styles.body, !isAbove && styles.coveringBody]}>
+            <Typography
+              role="alert"
+              variant={isAbove ? 'caption' : 'footnote'}
+              color="background"
+              isCentered
+            >
               {hint}
             </Typography>
           </View>
-          <View style={styles.arrow} />
+          {isAbove && <View style={styles.arrow} />}
         </View>
       )}
     </View>
@@ -26,21 +38,22 @@ export function HintAnchor({ hint, children }: PropsWithChildren<{ hint: string 
 }
 
 const styles = StyleSheet.create((theme) => ({
-  tooltip: {
-    position: 'absolute',
+  tooltip: { position: 'absolute', pointerEvents: 'none' },
+  above: {
     bottom: '100%',
     left: -theme.spacing[4],
     right: -theme.spacing[4],
     marginBottom: -theme.spacing[2],
     alignItems: 'center',
-    pointerEvents: 'none',
   },
+  cover: { bottom: 0, left: -theme.spacing[1], right: -theme.spacing[1], minHeight: '100%' },
   body: {
     paddingHorizontal: theme.spacing[2],
     paddingVertical: theme.spacing[1],
     borderRadius: theme.radii.medium,
     backgroundColor: theme.colors.textPrimary,
   },
+  coveringBody: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: theme.spacing[1] },
   arrow: {
     width: theme.spacing[2],
     height: theme.spacing[2],
