@@ -67,7 +67,7 @@ it('removes optional fields that were cleared', async () => {
   expect([note, reflection, intensityAfter]).toEqual([undefined, undefined, undefined]);
 });
 
-it('leaves the guide alone when the check-in changes', async () => {
+it('leaves the guide unchanged when the check-in changes', async () => {
   const { geometry, guideParams } = readRecords();
   await pressCheckboxes(['Angry']);
   await pressControl('Draw freely', 'radio');
@@ -114,7 +114,16 @@ it('discards changes only after a confirmation', async () => {
   expect(screen.getByText('A long day.')).toBeOnTheScreen();
 });
 
-it('keeps the typed text after a failed write', async () => {
+it('says that Discard does not revert a new snapshot', async () => {
+  enterText('Note', 'A short day.');
+  await takeSnapshot(services);
+
+  await pressControl('Back');
+
+  expect(screen.getByText(/snapshot is already saved/)).toBeOnTheScreen();
+});
+
+it('retains the typed text after a failed write', async () => {
   enterText('Note', 'A short day.');
   failMethod(services.keyValueStore, 'set');
 

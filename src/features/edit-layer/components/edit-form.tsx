@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/button';
@@ -23,6 +24,9 @@ export function EditForm({ page, layer, caption }: { page: Page; layer: Layer; c
   const { values, exitConfirmation, changeValues, submitForm } = useEditForm(page, layer);
   const defaultTitle = usePageTitle({ ...page, title: undefined });
   const canSave = hasRequiredValues(values);
+  // A snapshot is written at once, so Discard does not revert it.
+  const [initialSnapshotPath] = useState(layer.snapshotPath);
+  const isSnapshotChanged = layer.snapshotPath !== initialSnapshotPath;
 
   return (
     <ScreenLayout
@@ -60,7 +64,7 @@ export function EditForm({ page, layer, caption }: { page: Page; layer: Layer; c
       />
       <ConfirmSheet
         title={t('editLayer.discard.title')}
-        message={t('editLayer.discard.message')}
+        message={t(`editLayer.discard.${isSnapshotChanged ? 'snapshotMessage' : 'message'}`)}
         confirmLabel={t('editLayer.discard.confirm')}
         {...exitConfirmation}
       />
