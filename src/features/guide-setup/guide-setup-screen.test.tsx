@@ -30,6 +30,15 @@ it('applies the chosen paper to this page and the next', async () => {
   expect(pages.map((page) => page.paperAspect.toFixed(3))).toEqual(['1.294', '1.294']);
 });
 
+it('offers no orientation for square paper', async () => {
+  await resumeDraftFixture({ draftStep: 'guideSetup' });
+  await pressControl('Paper');
+
+  await pressControl('Square', 'radio');
+
+  expect(screen.queryByRole('radio', { name: 'Sideways' })).toBeNull();
+});
+
 it('offers no choice of paper for an added layer', async () => {
   const services = createTestServices();
   const { pageId } = storeLayerFixture(services, { createdAt: '2027-01-01T10:00:00.000Z' });

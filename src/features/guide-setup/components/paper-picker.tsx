@@ -53,19 +53,21 @@ export function PaperPicker({ paperAspect, onChange }: PaperPickerProps) {
             onSelect={(paperFormat) => changePaper({ paperFormat })}
           />
         </Section>
-        <Section label={t('guideSetup.paper.orientation')}>
-          <ChoiceGroup
-            accessibilityLabel={t('guideSetup.paper.orientation')}
-            options={PAPER_ORIENTATIONS.map((value) => ({
-              value,
-              label: t(`guideSetup.paper.${value}`),
-              icon: `tablet-${value}-outline` as const,
-            }))}
-            selectedValue={paper.paperOrientation}
-            columnCount={2}
-            onSelect={(paperOrientation) => changePaper({ paperOrientation })}
-          />
-        </Section>
+        {paper.paperFormat !== 'square' && (
+          <Section label={t('guideSetup.paper.orientation')}>
+            <ChoiceGroup
+              accessibilityLabel={t('guideSetup.paper.orientation')}
+              options={PAPER_ORIENTATIONS.map((value) => ({
+                value,
+                label: t(`guideSetup.paper.${value}`),
+                icon: `tablet-${value}-outline` as const,
+              }))}
+              selectedValue={paper.paperOrientation}
+              columnCount={2}
+              onSelect={(paperOrientation) => changePaper({ paperOrientation })}
+            />
+          </Section>
+        )}
       </Sheet>
     </>
   );

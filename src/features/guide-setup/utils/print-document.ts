@@ -47,6 +47,7 @@ export function createPrintDocument(
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="only light">
 <style>
 @page { size: ${widthPt}pt ${heightPt}pt; margin: 0 }
 body { margin: 0 }
