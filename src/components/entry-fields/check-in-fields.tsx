@@ -41,7 +41,7 @@ export function CheckInFields({ values, onChange }: CheckInFieldsProps) {
         />
       </Section>
       <LabelPicker
-        wording={t('checkInFields.tags', { returnObjects: true })}
+        translations={t('checkInFields.tags', { returnObjects: true })}
         detail={t('common.valueOfMaximum', { value: values.tags.length, maximum: MAX_TAG_COUNT })}
         labels={values.tags}
         maxCount={MAX_TAG_COUNT}

@@ -14,7 +14,7 @@ import { useLimitedSelection } from './use-limited-selection';
 const MAX_SUGGESTION_COUNT = 8;
 
 type LabelPickerProps = {
-  wording: { title: string; add: string; input: string; placeholder: string; limit: string };
+  translations: { title: string; add: string; input: string; placeholder: string; limit: string };
   /** Shown opposite the title. */
   detail?: string;
   labels: string[];
@@ -33,7 +33,7 @@ type LabelPickerProps = {
 
 /** Picks tags or materials from chips, or from typed text, which also filters the suggestions. */
 export function LabelPicker({
-  wording,
+  translations,
   detail,
   labels,
   maxCount,
@@ -60,7 +60,7 @@ export function LabelPicker({
     if (overlongLabel) {
       return t('common.textTooLong', { count: countCodePoints(overlongLabel) - MAX_LABEL_LENGTH });
     }
-    return mergeLabels(labels, typedLabels).length > maxCount ? wording.limit : undefined;
+    return mergeLabels(labels, typedLabels).length > maxCount ? translations.limit : undefined;
   }
 
   function confirmLabels(newLabels: string[]): void {
@@ -78,14 +78,14 @@ export function LabelPicker({
 
   return (
     <Section
-      label={wording.title}
+      label={translations.title}
       detail={overlongLabel ? `${countCodePoints(overlongLabel)} / ${MAX_LABEL_LENGTH}` : detail}
       detailColor={errorMessage ? 'danger' : 'textSecondary'}
     >
       {isInputShown && (
         <TextBox
-          accessibilityLabel={wording.input}
-          placeholder={wording.placeholder}
+          accessibilityLabel={translations.input}
+          placeholder={translations.placeholder}
           value={text}
           isInvalid={errorMessage !== undefined}
           autoFocus={isInputRequested}
@@ -99,7 +99,7 @@ export function LabelPicker({
         />
       )}
       <FieldMessage message={errorMessage} />
-      <HintAnchor hint={selection.refusal && !errorMessage ? wording.limit : undefined}>
+      <HintAnchor hint={selection.refusal && !errorMessage ? translations.limit : undefined}>
         <ChipRow>
           {mergeLabels(builtInLabels, suggestions, labels).map((label) => (
             <Chip
@@ -111,7 +111,7 @@ export function LabelPicker({
             />
           ))}
           {!isInputShown && (
-            <Chip icon="add" label={wording.add} onPress={() => setIsInputRequested(true)} />
+            <Chip icon="add" label={translations.add} onPress={() => setIsInputRequested(true)} />
           )}
         </ChipRow>
       </HintAnchor>

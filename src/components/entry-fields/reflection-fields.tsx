@@ -47,7 +47,7 @@ export function ReflectionFields({
         onChangeText={(reflectionText) => onChange({ reflectionText })}
       />
       <LabelPicker
-        wording={t('reflectionFields.materials', { returnObjects: true })}
+        translations={t('reflectionFields.materials', { returnObjects: true })}
         labels={values.materials}
         maxCount={MAX_MATERIAL_COUNT}
         text={values.materialText}

@@ -57,5 +57,5 @@ const styles = StyleSheet.create((theme) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing[4] },
   picture: { width: 92 },
   details: { flex: 1, gap: theme.spacing[1] },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing[5] },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing[3] },
 }));

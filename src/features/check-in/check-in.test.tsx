@@ -60,6 +60,16 @@ it('names the note when it is too long to continue', async () => {
   expect(screen.getByText('Your note is too long. Shorten it to go on.')).toBeOnTheScreen();
 });
 
+it('dismisses the validation message once the note is valid', async () => {
+  await openFilledCheckIn({ note: 'a'.repeat(281) });
+  await pressControl('Continue');
+
+  enterText('Note', 'Shorter');
+  await pressControl('Continue');
+
+  expect(screen.queryByText(/Your note is too long/)).toBeNull();
+});
+
 describe('tags', () => {
   function createServicesWithTag(tag) {
     const services = createTestServices();

@@ -35,7 +35,7 @@ function readSnapshotPath(services) {
   return readStoredLayers(services)[0].snapshotPath;
 }
 
-/** Forgets the deletions that a launch performs. */
+/** Clears the calls that a launch records. */
 function resetCacheMocks({ imagePicker, imageProcessor }) {
   imagePicker.deleteCachedPhotos.mockClear();
   imageProcessor.deleteCachedPhotos.mockClear();
