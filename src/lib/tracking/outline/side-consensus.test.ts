@@ -16,3 +16,7 @@ it('drops the samples that lie off the line', () => {
 it('returns no samples when no three are collinear', () => {
   expect(findInlierOffsets([0, 20, -20, 9])).toEqual([]);
 });
+
+it('prefers the line at the expected position to a distant one with one more sample', () => {
+  expect(findInlierOffsets([8, 0, 8, 0, 8, 0, 8, 0, 8])).toEqual([0, 0, 0, 0]);
+});

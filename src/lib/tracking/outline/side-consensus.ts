@@ -12,6 +12,9 @@ const CURL_DISTANCE_PX = 2;
 /** Noise and strokes can put this much weight on one line by chance. */
 const MIN_INLIER_WEIGHT = 2.5;
 
+/** A line this far from the expected side needs twice the weight, as it may be another sheet's edge. */
+const PROXIMITY_SCALE_PX = 10;
+
 /** Only the best samples are paired to propose lines, which bounds the work. */
 const MAX_ANCHOR_COUNT = 12;
 
@@ -36,7 +39,8 @@ function getLineScore(samples: EdgeSample[], { intercept, slope }: OffsetLine): 
     const error = (offset - intercept - slope * fraction) / INLIER_DISTANCE_PX;
     if (error > -1 && error < 1) score += weight * (1 - error * error);
   }
-  return score;
+  const meanEndOffset = (Math.abs(intercept) + Math.abs(intercept + slope)) / 2;
+  return score / (PROXIMITY_SCALE_PX + meanEndOffset);
 }
 
 /** Returns the samples on the best-supported straight line, or none if that line is too weak. */
