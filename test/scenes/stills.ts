@@ -2,7 +2,8 @@ import type { Random } from '@/lib/random';
 import { SEQUENCE_DURATION_S } from './motion';
 import { createScene, moveCamera, moveSheet, type Scene } from './scene';
 import { SEQUENCE_FACTORIES } from './sequences';
-import { createRectangle } from './shapes';
+import { createRectangle, placeShapes } from './shapes';
+import { createSheet, createStroke, PAPER_COLORS } from './sheets';
 
 function createSequenceStill(name: keyof typeof SEQUENCE_FACTORIES, random: Random): Scene {
   return SEQUENCE_FACTORIES[name](random).getScene(random.getNumber(0, SEQUENCE_DURATION_S));
@@ -18,6 +19,20 @@ export function createDrawingBoardStill(random: Random): Scene {
   const scene = moveCamera(createScene(random), { distance: 0.3 });
   const board = { points: createRectangle(0, 0, 1.25, 1.7), color: '#8a6844' };
   return { ...scene, sheetShapes: [board, ...scene.sheetShapes] };
+}
+
+/** A drawn sheet lies askew on one to three blank ones. */
+export function createStackStill(random: Random): Scene {
+  const scene = moveCamera(createScene(random), { distance: 0.3 });
+  const lowerSheets = Array.from({ length: random.getInteger(1, 3) }, () =>
+    placeShapes(createSheet(PAPER_COLORS.white), {
+      x: random.getNumber(-0.08, 0.08),
+      y: random.getNumber(-0.08, 0.08),
+      rotation: random.pickItem([-1, 1]) * random.getNumber(0.1, 0.35),
+    }),
+  );
+  const strokes = Array.from({ length: 10 }, () => createStroke(random));
+  return { ...scene, sheetShapes: [...lowerSheets.flat(), ...scene.sheetShapes, ...strokes] };
 }
 
 export function createSheetStill(random: Random): Scene {

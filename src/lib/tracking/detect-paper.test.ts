@@ -4,7 +4,11 @@ import { createGrayFrame, createRectangleFrame } from '../../../test/scenes/plai
 import { renderScene } from '../../../test/scenes/render-scene';
 import { createScene, getExpectedCorners } from '../../../test/scenes/scene';
 import { SEQUENCE_FACTORIES } from '../../../test/scenes/sequences';
-import { createDrawingBoardStill, createOccludedStill } from '../../../test/scenes/stills';
+import {
+  createDrawingBoardStill,
+  createOccludedStill,
+  createStackStill,
+} from '../../../test/scenes/stills';
 import { getMaxCornerDistance } from './corners';
 import { detectPaper } from './detect-paper';
 
@@ -56,6 +60,10 @@ it('finds a corner under a hand within 2 px', async () => {
 
 it('prefers the sheet to the board under it', async () => {
   expect(await measureErrorPx(createDrawingBoardStill(createRandom(4)))).toBeLessThan(1);
+});
+
+it('finds the top sheet of a stack within 2 px', async () => {
+  expect(await measureErrorPx(createStackStill(createRandom(10)))).toBeLessThan(2);
 });
 
 it('takes the crease of an open sketchbook as a side', async () => {

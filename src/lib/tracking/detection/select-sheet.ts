@@ -1,9 +1,8 @@
 import { getSignedArea } from '@/lib/geometry/polygon';
-import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
 import { getMean, getSum } from '../collections';
-import type { Candidate } from './candidate-quads';
-import { getGapEvidence, PAPER_EVIDENCE } from './gap-evidence';
+import { type Candidate, getCandidateCorners } from './candidate-quads';
+import { type GapModel, integrateOverGaps } from './gap-evidence';
 import { getPriorPenalty } from './sheet-prior';
 
 /** A clear sheet has a confidence of about 1, and one under a hand about 0.5. */
@@ -31,19 +30,14 @@ function getEdgeConfidence(sides: Candidate, supportFraction: number): number {
  * Returns null unless the candidate is a sheet with a score above `minScore`. The terms are added
  * in order of cost, and it stops once the rest cannot change that result.
  */
-function scoreCandidate(sides: Candidate, frame: RgbaFrame, minScore: number) {
+function scoreCandidate(sides: Candidate, frame: RgbaFrame, gapModel: GapModel, minScore: number) {
   const perimeter = getSum(sides, (side) => side.length);
   const supportFraction = getSum(sides, (side) => side.support) / perimeter;
-  const maxGapConfidence = PAPER_EVIDENCE * (1 - supportFraction);
+  const maxGapConfidence = gapModel.maxEvidence * (1 - supportFraction);
   let confidence = getEdgeConfidence(sides, supportFraction);
   if (confidence + maxGapConfidence < MIN_CONFIDENCE) return null;
 
-  const corners: Quad = [
-    sides[0].start.point,
-    sides[1].start.point,
-    sides[2].start.point,
-    sides[3].start.point,
-  ];
+  const corners = getCandidateCorners(sides);
   const areaFraction = getSignedArea(corners) / (frame.width * frame.height);
   if (areaFraction < MIN_AREA_FRACTION) return null;
   const luma = getMean(sides, (side) => side.start.outgoing.line.innerColor.luma);
@@ -53,13 +47,21 @@ function scoreCandidate(sides: Candidate, frame: RgbaFrame, minScore: number) {
   confidence -= getPriorPenalty(sides, corners, frame);
   if (confidence + maxGapConfidence < minConfidence) return null;
 
-  confidence += getSum(sides, (side) => getGapEvidence(side, frame)) / perimeter;
-  return confidence < minConfidence ? null : { corners, score: confidence + preference };
+  const gapSupport = getSum(sides, (side) =>
+    integrateOverGaps(side, (line, position) => gapModel.getEvidence(line, position, frame)),
+  );
+  confidence += gapSupport / perimeter;
+  return confidence < minConfidence ? null : { sides, score: confidence + preference };
 }
 
-/** Returns the corners of the candidate that is most likely the sheet, or null if none is one. */
-export function selectSheet(candidates: Candidate[], frame: RgbaFrame): Quad | null {
-  let best: { corners: Quad | null; score: number } = { corners: null, score: -Infinity };
-  for (const candidate of candidates) best = scoreCandidate(candidate, frame, best.score) ?? best;
-  return best.corners;
+/** Returns the candidate that is most likely the sheet, or null if none is one. */
+export function selectSheet(
+  candidates: Candidate[],
+  frame: RgbaFrame,
+  gapModel: GapModel,
+): Candidate | null {
+  let best: { sides: Candidate | null; score: number } = { sides: null, score: -Infinity };
+  for (const candidate of candidates)
+    best = scoreCandidate(candidate, frame, gapModel, best.score) ?? best;
+  return best.sides;
 }
