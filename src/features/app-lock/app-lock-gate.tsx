@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { ServicesContext, useServices } from '@/services/services';
@@ -17,7 +17,11 @@ export function AppLockGate({ children }: PropsWithChildren) {
   const { settingsStore } = useStores();
   const isLockEnabled = useSetting('isAppLockEnabled');
   const [lockStore] = useState(() =>
-    createLockStore(services, () => settingsStore.getState().settings.isAppLockEnabled),
+    createLockStore(services, {
+      isLockEnabled: () => settingsStore.getState().settings.isAppLockEnabled,
+      // iOS presents them inside the app, so 'background' there means that the user has left.
+      areSystemScreensExternal: Platform.OS !== 'ios',
+    }),
   );
   const [lockAwareServices] = useState(() => createLockAwareServices(services, lockStore));
   const { appStatus, isLocked, hasUnlocked, setAppStatus } = useStore(lockStore);

@@ -1,6 +1,7 @@
 import type { AppStatus } from '@/services/app-state';
 import type { Services } from '@/services/services';
 import type { LockStore } from './lock-store';
+import { guardSharedFile } from './shared-file-guard';
 
 /**
  * Returns the services for the screens behind the lock, so that no screen has to know about it.
@@ -46,7 +47,10 @@ export function createLockAwareServices(services: Services, lockStore: LockStore
     },
     sharing: {
       ...sharing,
-      shareFile: (path, options) => runSystemScreen(() => sharing.shareFile(path, options)),
+      shareFile(path, options) {
+        const endGuard = guardSharedFile(services.fileStore, lockStore, path);
+        return runSystemScreen(() => sharing.shareFile(path, options)).finally(endGuard);
+      },
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createMemoryFileStore } from '../../../dev/services/memory-file-store';
 import { createLockAwareServices } from './lock-aware-services';
 import { createLockStore } from './lock-store';
 
@@ -18,8 +19,12 @@ beforeEach(() => {
     appState: { getStatus: () => 'active' },
     clock: { getTimestamp: () => '2027-01-07T21:00:00.000Z' },
     deviceAuthentication: {},
+    fileStore: createMemoryFileStore(),
   };
-  lockStore = createLockStore(services, () => true);
+  lockStore = createLockStore(services, {
+    isLockEnabled: () => true,
+    areSystemScreensExternal: true,
+  });
 });
 
 it.each([
@@ -98,5 +103,91 @@ describe('once unlocked', () => {
     setAppStatus('background');
 
     expect(lockStore.getState().isLocked).toBe(true);
+  });
+});
+
+describe('where system screens open inside the app', () => {
+  const path = 'exports/shared/journal.zip';
+
+  /** Returns the function that closes the sheet. */
+  function openShareSheet() {
+    let resolveShare;
+    services.fileStore.writeFile(path, 'archive');
+    services.sharing = {
+      shareFile: () =>
+        new Promise((resolve) => {
+          resolveShare = resolve;
+        }),
+    };
+    const pendingShare = createLockAwareServices(services, lockStore).sharing.shareFile(path);
+    return () => {
+      resolveShare();
+      return pendingShare;
+    };
+  }
+
+  function leaveAndReturn() {
+    setAppStatus('background');
+    setAppStatus('active');
+  }
+
+  beforeEach(() => {
+    lockStore = createLockStore(services, {
+      isLockEnabled: () => true,
+      areSystemScreensExternal: false,
+    });
+    return requestUnlock('authenticated');
+  });
+
+  it('locks when the user leaves with a share sheet open', () => {
+    openShareSheet();
+
+    leaveAndReturn();
+
+    expect(lockStore.getState().isLocked).toBe(true);
+  });
+
+  it('ignores an authentication that succeeds after the user has left', async () => {
+    leaveAndReturn();
+    const unlockRequest = requestUnlock('authenticated');
+
+    setAppStatus('background');
+    await unlockRequest;
+
+    expect(lockStore.getState().isLocked).toBe(true);
+  });
+
+  it('keeps a shared file readable in the background', () => {
+    openShareSheet();
+
+    setAppStatus('background');
+
+    expect(services.fileStore.hasFile(path)).toBe(true);
+  });
+
+  it('hides a shared file from a share sheet above the lock screen', () => {
+    openShareSheet();
+
+    leaveAndReturn();
+
+    expect(services.fileStore.hasFile(path)).toBe(false);
+  });
+
+  it('restores a shared file on unlock', async () => {
+    openShareSheet();
+    leaveAndReturn();
+
+    await requestUnlock('authenticated');
+
+    expect(services.fileStore.readText(path)).toBe('archive');
+  });
+
+  it('restores a shared file when the share sheet closes', async () => {
+    const closeShareSheet = openShareSheet();
+    leaveAndReturn();
+
+    await closeShareSheet();
+
+    expect(services.fileStore.readText(path)).toBe('archive');
   });
 });

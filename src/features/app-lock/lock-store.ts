@@ -14,15 +14,21 @@ type LockState = {
   promptStatus: 'pending' | 'open' | 'closed' | 'failed';
   setAppStatus(appStatus: AppStatus): void;
   requestUnlock(promptMessage: string): Promise<void>;
-  /** Runs a call that opens a system screen, during which leaving the foreground does not lock. */
+  /** Runs a call that opens a system screen, without that screen locking the app. */
   runSystemScreen<Result>(openScreen: () => Promise<Result>): Promise<Result>;
+};
+
+type LockOptions = {
+  isLockEnabled(): boolean;
+  /** Whether a picker, share sheet or permission prompt puts the app in the background. */
+  areSystemScreensExternal: boolean;
 };
 
 export type LockStore = ReturnType<typeof createLockStore>;
 
 export function createLockStore(
   services: Pick<Services, 'appState' | 'clock' | 'deviceAuthentication'>,
-  isLockEnabled: () => boolean,
+  { isLockEnabled, areSystemScreensExternal }: LockOptions,
 ) {
   let openSystemScreenCount = 0;
   let exemptionStartMs: number | null = null;
@@ -33,7 +39,7 @@ export function createLockStore(
   /** Starts or ends an exemption for `appStatus`, and returns whether that status locks the app. */
   function checkStatusChange(appStatus: AppStatus): boolean {
     if (appStatus === 'background') {
-      if (openSystemScreenCount === 0) return true;
+      if (!areSystemScreensExternal || openSystemScreenCount === 0) return true;
       exemptionStartMs ??= getTimeMs();
     }
     if (appStatus !== 'active' || exemptionStartMs === null) return false;
@@ -60,6 +66,9 @@ export function createLockStore(
       const result = await get()
         .runSystemScreen(() => services.deviceAuthentication.authenticateUser(promptMessage))
         .catch(() => 'failed');
+
+      // The app locked again while the prompt was open, so `result` is stale.
+      if (get().promptStatus !== 'open') return;
 
       // Removing the device passcode requires it, and without one no attempt could ever succeed.
       if (result === 'authenticated' || result === 'noPasscode') {
