@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useServices } from '@/services/services';
-import { useOverlayStore, useSetting } from '@/store/stores';
+import { useOverlayStore, useSetting, useStores } from '@/store/stores';
 
 /**
  * Keeps the scheduled notifications equal to the reminder setting, in the current language, and
@@ -13,6 +13,7 @@ export function ReminderEffects() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reminderScheduler } = useServices();
+  const { overlayStore } = useStores();
   const updateSettings = useUpdateSettings();
   const showToast = useOverlayStore((state) => state.showToast);
   const reminder = useSetting('reminder');
@@ -36,10 +37,12 @@ export function ReminderEffects() {
 
   useEffect(
     () =>
-      reminderScheduler.subscribeToTaps(() =>
-        navigation.navigate('Tabs', { screen: 'New' }, { pop: true }),
-      ),
-    [navigation, reminderScheduler],
+      reminderScheduler.subscribeToTaps(() => {
+        // Navigating would unmount an open sheet, and with it any text typed there.
+        if (overlayStore.getState().openSheetCount > 0) return;
+        navigation.navigate('Tabs', { screen: 'New' }, { pop: true });
+      }),
+    [navigation, overlayStore, reminderScheduler],
   );
 
   return null;

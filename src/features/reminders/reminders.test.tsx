@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { advanceTime, openTab, pressControl, renderApp } from '../../../test/render-app';
+import { advanceTime, enterText, openTab, pressControl, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/services/test-services';
 
 let services;
@@ -84,4 +84,16 @@ it('opens Check-in when a reminder is tapped over another screen', async () => {
   await advanceTime();
 
   expect(screen.getByRole('heading', { name: 'How are you, right now?' })).toBeVisible();
+});
+
+it('keeps the text in an open sheet when a reminder is tapped', async () => {
+  await renderApp(services);
+  await openTab('Prompts');
+  await pressControl('Add a prompt');
+  enterText('Prompt', 'Half a thought');
+
+  act(() => services.reminderScheduler.tapReminder());
+  await advanceTime();
+
+  expect(screen.getByLabelText('Prompt')).toHaveDisplayValue('Half a thought');
 });
