@@ -35,7 +35,13 @@ async function createDivergedDraft() {
 
   const context = createBackupContext(services);
   context.draftStore.getState().openDraft(layerId);
-  return { services, context, layerId, bytes: await exportArchiveBytes(otherServices) };
+  return {
+    services,
+    otherServices,
+    context,
+    layerId,
+    bytes: await exportArchiveBytes(otherServices),
+  };
 }
 
 it('keeps the pages that the archive lacks', async () => {
@@ -104,6 +110,37 @@ it('stops an open draft from overwriting its newer, restored version', async () 
   context.draftStore.getState().updateDraft(layerId, { layer: { durationSec: 5 } });
 
   expect(readJournal(services).readLayer(layerId).note).toBe('Archived');
+});
+
+it('stops an open draft from overwriting its restored version after a later write fails', async () => {
+  const { services, otherServices, context, layerId } = await createDivergedDraft();
+  const { pageId } = readJournal(services).readLayer(layerId);
+  const addedLayer = storeLayerFixture(
+    { ...otherServices, createId: services.createId },
+    { pageId },
+  );
+  const bytes = await exportArchiveBytes(otherServices);
+  const setValue = services.keyValueStore.set;
+  services.keyValueStore.set = (key, value) => {
+    if (key.endsWith(addedLayer.id)) throw new Error('no space left on device');
+    setValue(key, value);
+  };
+
+  await expect(restoreArchiveBytes(services, bytes, context)).rejects.toThrow('no space');
+  context.draftStore.getState().updateDraft(layerId, { layer: { durationSec: 5 } });
+
+  expect(readJournal(services).readLayer(layerId).note).toBe('Archived');
+});
+
+it('keeps an older draft that exists only in memory when the disk stays full', async () => {
+  const { services, context, layerId, bytes } = await createDivergedDraft();
+  setJanuaryDay(services, 1);
+  failMethod(services.keyValueStore, 'set');
+  context.draftStore.getState().updateDraft(layerId, { layer: { note: 'Unsaved' } });
+
+  await expect(restoreArchiveBytes(services, bytes, context)).rejects.toThrow('no space');
+
+  expect(context.draftStore.getState().openDraft(layerId).layer.note).toBe('Unsaved');
 });
 
 it('keeps a newer draft that exists only in memory', async () => {

@@ -1,6 +1,6 @@
 import type { Archive } from '@/lib/archive/open-archive';
 import { getPagePath } from '@/models/archive';
-import { pageDocumentSchema } from '@/models/page-document';
+import { type PageDocument, pageDocumentSchema } from '@/models/page-document';
 import type { BackupContext } from '../utils/backup-context';
 import type { ProgressReporter } from '../utils/progress';
 import { getPageChanges } from './page-changes';
@@ -23,9 +23,23 @@ function writePreferences(context: BackupContext, { preferences, archive }: Stag
   }
 }
 
+/**
+ * The next save of an open draft would overwrite its restored version. After a failed write, only
+ * some layers of `changes` are stored.
+ */
+function closeReplacedDrafts({ database, draftStore }: BackupContext, changes: PageDocument): void {
+  draftStore.getState().closeDrafts((draft) => {
+    const restoredLayer = changes.layers.find(({ layer }) => layer.id === draft.layer.id)?.layer;
+    if (!restoredLayer) return false;
+    return (
+      database.journalReader.readLayer(restoredLayer.id)?.updatedAt === restoredLayer.updatedAt
+    );
+  });
+}
+
 /** Moves the snapshots first, so that no record refers to a file that has not arrived. */
 function writePage(context: BackupContext, archive: Archive, stagedPage: StagedPage): void {
-  const { fileStore, database, draftStore } = context;
+  const { fileStore, database } = context;
   const path = getPagePath(stagedPage.page.id);
   const document = archive.readJson(path, pageDocumentSchema);
   if (!document) throw new Error(`path ${path} became unreadable after it was staged`);
@@ -36,11 +50,11 @@ function writePage(context: BackupContext, archive: Archive, stagedPage: StagedP
   const changes = getPageChanges(context, document);
   if (!changes) return;
 
-  database.journalWriter.writePageDocument(changes);
-  // The next save of an open draft would overwrite its restored version.
-  draftStore
-    .getState()
-    .closeDrafts((draft) => changes.layers.some(({ layer }) => layer.id === draft.layer.id));
+  try {
+    database.journalWriter.writePageDocument(changes);
+  } finally {
+    closeReplacedDrafts(context, changes);
+  }
 }
 
 /** Writes one whole page at a time, so after an interruption the archive can be restored again. */

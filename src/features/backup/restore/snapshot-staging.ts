@@ -1,4 +1,5 @@
 import { RESTORE_DIRECTORY } from '@/db/paths';
+import { tryWrite } from '@/db/try-write';
 import type { Archive } from '@/lib/archive/open-archive';
 import type { FileStore } from '@/services/file-store';
 import { getFileByteCount } from '../utils/storage-space';
@@ -9,11 +10,7 @@ export function getStagedPath(snapshotPath: string): string {
 
 /** Never throws: the next restore and the next launch each delete what remains. */
 export function clearStaging(fileStore: FileStore): void {
-  try {
-    fileStore.deleteDirectory(RESTORE_DIRECTORY);
-  } catch {
-    // A stale staged file is never read.
-  }
+  tryWrite(() => fileStore.deleteDirectory(RESTORE_DIRECTORY));
 }
 
 /**
