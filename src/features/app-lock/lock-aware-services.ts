@@ -47,7 +47,10 @@ export function createLockAwareServices(services: Services, lockStore: LockStore
     },
     sharing: {
       ...sharing,
-      shareFile(path, options) {
+      async shareFile(path, options) {
+        // A hardware keyboard can still focus and press the controls behind the lock screen.
+        if (lockStore.getState().isLocked)
+          throw new Error(`path ${path} cannot be shared while the app is locked`);
         const endGuard = guardSharedFile(services.fileStore, lockStore, path);
         return runSystemScreen(() => sharing.shareFile(path, options)).finally(endGuard);
       },

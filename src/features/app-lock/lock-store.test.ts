@@ -54,6 +54,12 @@ it('does not prompt again when a cancelled passcode screen returns to the app', 
   expect(lockStore.getState().promptStatus).toBe('closed');
 });
 
+it('refuses to share a file while it is locked', async () => {
+  const { sharing } = createLockAwareServices(services, lockStore);
+
+  await expect(sharing.shareFile('exports/journal.zip')).rejects.toThrow('the app is locked');
+});
+
 describe('once unlocked', () => {
   beforeEach(() => requestUnlock('authenticated'));
 
