@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { storeLayerFixture } from '../../../test/fixtures';
 import {
   advanceTime,
@@ -115,6 +115,12 @@ describe('the calendar', () => {
     expect(screen.getByRole('button', { name: /January \d,/ })).toHaveAccessibleName(
       'Monday, January 4, 1 page',
     );
+  });
+
+  it('shows a date on paper in a colour that no theme changes', () => {
+    const tile = screen.getByRole('button', { name: 'Monday, January 4, 1 page' });
+
+    expect(within(tile).getByText('4')).toHaveStyle({ color: '#2B2A33' });
   });
 
   it('is still the view after a relaunch', async () => {

@@ -39,7 +39,11 @@ export function DayTile({ dayNumber, dateText, entries, isToday, onOpenDay }: Da
       <View style={[styles.tile, tileSize]}>
         <TileDrawing entry={entries[0]} size={tileSize} />
         <View style={[styles.badge, styles.dateBadge, isToday && styles.todayBadge]}>
-          <Typography {...textProps} color="textOnAccent" style={styles.badgeText}>
+          <Typography
+            {...textProps}
+            color={isToday ? 'textOnAccent' : 'guideStroke'}
+            style={styles.badgeText}
+          >
             {getDayDate(dayNumber).getDate()}
           </Typography>
         </View>
