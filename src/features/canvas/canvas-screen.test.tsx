@@ -81,6 +81,17 @@ describe('controls', () => {
     expect(screen.getByRole('img', { name: 'Guide' })).toBeVisible();
   });
 
+  it('guards against a double tap when a panel replaces another', async () => {
+    await openCanvas();
+    await pressControl('More');
+    await pressControl('Move, resize or turn');
+    await advanceTime(1000);
+
+    await pressControl(/^Finish/);
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+  });
+
   it('resets the position of a guide that was dragged out of view', async () => {
     const { readRecords } = await openCanvas();
     await performGesture([{ from: { x: 0, y: 0 }, to: { x: 300, y: 400 } }]);

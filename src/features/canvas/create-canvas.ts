@@ -25,7 +25,8 @@ function connectStores(
 }
 
 /** Creates the state of one Canvas screen. */
-export function createCanvas(draft: Draft, clock: Clock, { draftStore, journalStore }: Stores) {
+export function createCanvas(draft: Draft, clock: Clock, stores: Stores) {
+  const { draftStore, journalStore, overlayStore } = stores;
   const previousLayer = journalStore
     .getState()
     .readPageLayers(draft.page.id)
@@ -40,6 +41,10 @@ export function createCanvas(draft: Draft, clock: Clock, { draftStore, journalSt
     previousLayer && isFirstOpening ? 'alignment' : 'drawing',
   );
   connectStores(sessionStore, liveStore, controlsStore);
+  // A panel's buttons appear under the finger that opened it, so they need the double-tap guard.
+  controlsStore.subscribe(({ panel }, previousState) => {
+    if (panel !== previousState.panel) overlayStore.getState().recordTransition();
+  });
 
   return {
     /** The draft when the Canvas mounted. Its ids, page and geometry do not change afterwards. */

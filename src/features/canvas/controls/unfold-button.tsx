@@ -4,7 +4,6 @@ import { Icon } from '@/components/icon';
 import { SpringPressable } from '@/components/spring-pressable';
 import { Typography } from '@/components/typography';
 import { useHaptics } from '@/hooks/use-haptics';
-import { useOverlayStore } from '@/store/stores';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
@@ -12,12 +11,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 export function UnfoldButton({ onUnfold }: { onUnfold(): void }) {
   const { t } = useTranslation();
   const playHaptic = useHaptics();
-  const recordTransition = useOverlayStore((state) => state.recordTransition);
 
   function unfoldControls(): void {
     playHaptic('impact');
-    // The controls appear under the hand, so they ignore touches for a moment.
-    recordTransition();
     onUnfold();
   }
 
