@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Profiler, useEffect } from 'react';
@@ -86,8 +86,9 @@ describe('controls', () => {
     await pressControl('More');
     await pressControl('Move, resize or turn');
     await advanceTime(1000);
+    expect(screen.queryByTestId('double-tap-guard')).not.toBeOnTheScreen();
 
-    await pressControl(/^Finish/);
+    fireEvent.press(screen.getByRole('button', { name: /^Finish/ }));
 
     expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
   });

@@ -22,7 +22,7 @@ export function invertHomography([a, b, c, d, e, f, g, h, i]: Homography): Homog
 }
 
 /** Returns the homography that applies `inner` first and `outer` second. */
-export function composeHomographies(outer: Homography, inner: Homography): Homography {
+function composeHomographies(outer: Homography, inner: Homography): Homography {
   const getEntry = (row: number, column: number) =>
     outer[row * 3] * inner[column] +
     outer[row * 3 + 1] * inner[3 + column] +

@@ -9,3 +9,8 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   // Adding 0 turns -0 into 0, which is the value that JSON stores.
   return Math.round(value * factor) / factor + 0;
 }
+
+/** Returns the equivalent angle from -π to π. */
+export function normalizeAngle(radians: number): number {
+  return Math.atan2(Math.sin(radians), Math.cos(radians));
+}

@@ -1,4 +1,4 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, normalizeAngle } from '@/lib/geometry/number';
 import { interpolateNumber } from '@/lib/guide/math';
 import type { Transform } from '@/models/geometry';
 import type { GuideTransform } from '@/models/guide';
@@ -47,14 +47,11 @@ export function interpolateTransform(
   to: Transform,
   fraction: number,
 ): GuideTransform {
-  const fullTurn = 2 * Math.PI;
-  const angle = to.rotation - from.rotation;
-  const smallestAngle = angle - fullTurn * Math.round(angle / fullTurn);
   return {
     tx: interpolateNumber(from.tx, to.tx, fraction),
     ty: interpolateNumber(from.ty, to.ty, fraction),
     scale: interpolateNumber(from.scale, to.scale, fraction),
-    rotation: from.rotation + smallestAngle * fraction,
+    rotation: from.rotation + normalizeAngle(to.rotation - from.rotation) * fraction,
     mirrored: from.mirrored,
   };
 }

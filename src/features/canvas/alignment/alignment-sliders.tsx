@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { OpacitySlider } from '@/components/opacity-slider';
 import { SliderRow } from '@/components/slider-row';
+import { RADIANS_PER_DEGREE } from '@/lib/guide/math';
 import { useAlignmentStore, useCanvas } from '../canvas-context';
 import { SCALE_RANGE } from '../stage/guide-transform';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function OverlayOpacitySlider() {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { normalizeAngle } from '@/lib/geometry/number';
 import { getDistance } from '@/lib/geometry/point';
 import { applyTransform, invertTransform } from '@/lib/geometry/transform';
 import { IDENTITY_TRANSFORM, type Point, type Transform } from '@/models/geometry';
@@ -33,11 +34,6 @@ export type AlignmentState = {
   resetAlignment(): void;
   saveAlignment(): void;
 };
-
-/** Returns the equivalent angle from -π to π. */
-function normalizeAngle(radians: number): number {
-  return Math.atan2(Math.sin(radians), Math.cos(radians));
-}
 
 /** Where the previous layer lies on the paper of an added layer. */
 export function createAlignmentStore({ page, layer }: Draft, saveDraft: SessionState['saveDraft']) {

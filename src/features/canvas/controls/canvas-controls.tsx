@@ -15,11 +15,9 @@ import { PositionControls } from './position-controls';
 import { UnfoldButton } from './unfold-button';
 
 function PanelContent({ panel }: { panel: Exclude<ControlPanel, 'folded'> }) {
-  const openSheet = useControlsStore((state) => state.openSheet);
-
   switch (panel) {
     case 'drawing':
-      return <DrawingControls onOpenMore={() => openSheet('more')} />;
+      return <DrawingControls />;
     case 'guidePosition':
       return <PositionControls />;
     case 'guideAppearance':

@@ -20,7 +20,7 @@ export function CanvasHeader() {
   const togglePaused = useSessionStore((state) => state.togglePaused);
   const saveDraft = useSessionStore((state) => state.saveDraft);
 
-  // The focus checks ignore the second press of a double tap.
+  // The focus checks ignore a second press that arrives before the double-tap guard is mounted.
   function closeCanvas(): void {
     if (navigation.isFocused()) exitEntry(layer.pageId);
   }

@@ -5,7 +5,7 @@ import { GuideOpacitySlider } from './guide-opacity-slider';
 import { Toolbar } from './toolbar';
 
 /** The rows of the control card while the user draws. */
-export function DrawingControls({ onOpenMore }: { onOpenMore(): void }) {
+export function DrawingControls() {
   const visibleElementCount = useSessionStore((state) => state.guideState.visibleElementCount);
 
   return (
@@ -13,7 +13,7 @@ export function DrawingControls({ onOpenMore }: { onOpenMore(): void }) {
       <PromptRow />
       {visibleElementCount !== null && <StrokeStepper visibleCount={visibleElementCount} />}
       <GuideOpacitySlider />
-      <Toolbar onOpenMore={onOpenMore} />
+      <Toolbar />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useHaptics } from '@/hooks/use-haptics';
-import { useCanvas, useSessionStore } from '../canvas-context';
+import { useCanvas, useControlsStore, useSessionStore } from '../canvas-context';
 import { ToolButton, ToolRow } from './tool-button';
 
-export function Toolbar({ onOpenMore }: { onOpenMore(): void }) {
+export function Toolbar() {
   const { t } = useTranslation();
   const playHaptic = useHaptics();
   const { toggleMirrored, toggleLocked, toggleHidden, addMarker } =
@@ -11,6 +11,7 @@ export function Toolbar({ onOpenMore }: { onOpenMore(): void }) {
   const isMirrored = useSessionStore((state) => state.guideState.transform.mirrored);
   const isLocked = useSessionStore((state) => state.guideState.locked);
   const isHidden = useSessionStore((state) => state.guideState.hidden);
+  const openSheet = useControlsStore((state) => state.openSheet);
 
   function handleLockPress(): void {
     playHaptic('impact');
@@ -51,7 +52,11 @@ export function Toolbar({ onOpenMore }: { onOpenMore(): void }) {
         label={t('canvas.tools.marker')}
         onPress={handleMarkerPress}
       />
-      <ToolButton icon="ellipsis-horizontal" label={t('canvas.tools.more')} onPress={onOpenMore} />
+      <ToolButton
+        icon="ellipsis-horizontal"
+        label={t('canvas.tools.more')}
+        onPress={() => openSheet('more')}
+      />
     </ToolRow>
   );
 }

@@ -2,13 +2,13 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedProps } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import { AnimatedPath } from '@/components/animated-path';
 import { getDistance, interpolatePoint } from '@/lib/geometry/point';
 import { getPaperQuad } from '@/lib/geometry/quad';
 import type { PointProjection } from '@/lib/guide/guide-paths';
 import type { Point, Quad } from '@/models/geometry';
 import { CANVAS_COLORS } from '@/styles/canvas-colors';
 import { useCanvas, useLiveStore } from '../canvas-context';
-import { AnimatedPath } from '../stage/animated-path';
 import { useProjectedValue } from '../stage/use-projected-value';
 import { selectSheetStatus } from './live-store';
 

@@ -3,14 +3,13 @@ import { ListRow } from '@/components/list-row';
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
 import { SwitchRow } from '@/components/switch-row';
-import { useSessionStore } from '../canvas-context';
+import { useCanvas, useSessionStore } from '../canvas-context';
 import { useGuidePosition } from '../controls/use-guide-position';
 
-type GuideSectionProps = { onAdjustPosition(): void; onClose(): void };
-
-export function GuideSection({ onAdjustPosition, onClose }: GuideSectionProps) {
+export function GuideSection() {
   const { t } = useTranslation();
   const { resetPosition } = useGuidePosition();
+  const { openPanel, closeSheet } = useCanvas().controlsStore.getState();
   const isLocked = useSessionStore((state) => state.guideState.locked);
   const isHidden = useSessionStore((state) => state.guideState.hidden);
   const toggleHidden = useSessionStore((state) => state.toggleHidden);
@@ -21,17 +20,17 @@ export function GuideSection({ onAdjustPosition, onClose }: GuideSectionProps) {
 
   function handleStrokeRevealChange(isOn: boolean): void {
     setVisibleElementCount(isOn ? 1 : null);
-    onClose();
+    closeSheet();
   }
 
   function handleAdjustPress(): void {
     if (isHidden) toggleHidden();
-    onAdjustPosition();
+    openPanel('guidePosition');
   }
 
   function handleResetPress(): void {
     resetPosition();
-    onClose();
+    closeSheet();
   }
 
   return (

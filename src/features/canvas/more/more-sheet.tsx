@@ -60,7 +60,7 @@ export function MoreSheet() {
             </RowGroup>
           )}
           {isLive && <CameraSection />}
-          <GuideSection onAdjustPosition={() => openPanel('guidePosition')} onClose={closeSheet} />
+          <GuideSection />
           <RowGroup>
             <ListRow
               isDestructive

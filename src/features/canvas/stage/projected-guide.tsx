@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
 import { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import { AnimatedPath } from '@/components/animated-path';
 import { type GuidePath, getGuidePaths, REGION_OPACITY } from '@/lib/guide/guide-paths';
 import type { GuideGeometry } from '@/models/guide-geometry';
-import { AnimatedPath } from './animated-path';
 
 export type GuideStroke = {
   color: string;

@@ -13,16 +13,14 @@ type LayerCardHeaderProps = PropsWithChildren<{ layer: Layer; layerNumber: numbe
 export function LayerCardHeader({ layer, layerNumber, children }: LayerCardHeaderProps) {
   const { t } = useTranslation();
   const { formatDate, formatRecordDate } = useDateFormat();
-  const headingParts = [
-    t('entry.layerNumber', { number: layerNumber }),
-    formatRecordDate(layer),
-    formatDate(getLocalDate(layer), 'time'),
-  ];
+  const layerName = t('entry.layerNumber', { number: layerNumber });
+  const time = formatDate(getLocalDate(layer), 'time');
+  const heading = `${layerName} · ${formatRecordDate(layer)}, ${time}`;
 
   return (
     <View style={styles.header}>
       <Typography role="heading" variant="label" color="textSecondary">
-        {headingParts.join(' · ')}
+        {heading}
       </Typography>
       <View style={styles.actions}>{children}</View>
     </View>

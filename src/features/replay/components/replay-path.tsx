@@ -1,11 +1,9 @@
-import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
+import { AnimatedPath } from '@/components/animated-path';
 import { clampNumber } from '@/lib/geometry/number';
 import { REGION_OPACITY } from '@/lib/guide/guide-paths';
 import type { DrawInPath } from '@/lib/replay/draw-in-paths';
 import { PAPER_COLORS } from '@/styles/tokens';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 type ReplayPathProps = { path: DrawInPath; drawnFraction: SharedValue<number> };
 
