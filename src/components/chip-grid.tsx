@@ -5,7 +5,7 @@ import { clampNumber } from '@/lib/geometry/number';
 import { SIZES } from '@/styles/tokens';
 
 /** The width of a column that fits the longest built-in word at the default text size. */
-const MIN_COLUMN_WIDTH = 104;
+const MIN_COLUMN_WIDTH_PT = 104;
 
 type ChipGridProps = ViewProps & { columnCount: number };
 
@@ -13,7 +13,7 @@ type ChipGridProps = ViewProps & { columnCount: number };
 export function ChipGrid({ columnCount, children, ...viewProps }: ChipGridProps) {
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = Math.min(width, SIZES.maxContentWidth) - 2 * SIZES.screenMargin;
-  const maxColumnCount = Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale));
+  const maxColumnCount = Math.floor(contentWidth / (MIN_COLUMN_WIDTH_PT * fontScale));
   const fittingColumnCount = clampNumber(maxColumnCount, 1, columnCount);
 
   return (

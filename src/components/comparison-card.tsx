@@ -6,7 +6,7 @@ import { SpringPressable } from './spring-pressable';
 import { Typography } from './typography';
 
 /** At the default text size. Cards that cannot have this width side by side are stacked. */
-const MIN_CARD_WIDTH = 128;
+const MIN_CARD_WIDTH_PT = 128;
 
 type ComparisonCardProps = PropsWithChildren<{
   title: string;
@@ -70,7 +70,7 @@ const styles = StyleSheet.create((theme) => ({
   cell: (fontScale: number) => ({
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_CARD_WIDTH * fontScale,
+    flexBasis: MIN_CARD_WIDTH_PT * fontScale,
   }),
   card: { flexGrow: 1, paddingHorizontal: theme.spacing[3] },
   editableCard: { borderColor: theme.colors.accent },

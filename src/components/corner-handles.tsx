@@ -7,7 +7,7 @@ import { CANVAS_COLORS } from '@/styles/canvas-colors';
 import { DragHandle } from './drag-handle';
 
 const CORNER_NAMES = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'] as const;
-const OUTLINE_WIDTH = 2;
+const OUTLINE_WIDTH_PT = 2;
 
 type CornerHandlesProps = {
   /** The size of the parent view, in points. */
@@ -45,7 +45,7 @@ export function CornerHandles({
             points={positions.map(({ x, y }) => `${x},${y}`).join(' ')}
             fill="none"
             stroke={CANVAS_COLORS.cornerMark}
-            strokeWidth={OUTLINE_WIDTH}
+            strokeWidth={OUTLINE_WIDTH_PT}
           />
         </Svg>
       </View>

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Point } from '@/models/geometry';
 import { CANVAS_COLORS } from '@/styles/canvas-colors';
 
-const RING_SIZE = 28;
-const CENTER_DOT_SIZE = 4;
+const RING_SIZE_PT = 28;
+const CENTER_DOT_SIZE_PT = 4;
 /** The distance that one screen reader action moves the handle, in points. */
-const ACCESSIBILITY_STEP = 6;
+const ACCESSIBILITY_STEP_PT = 6;
 const MOVE_ACTIONS = [
   { name: 'left', x: -1, y: 0 },
   { name: 'right', x: 1, y: 0 },
@@ -60,8 +60,8 @@ export function DragHandle({
     const action = MOVE_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
     if (!action) return;
     onMove({
-      x: position.x + action.x * ACCESSIBILITY_STEP,
-      y: position.y + action.y * ACCESSIBILITY_STEP,
+      x: position.x + action.x * ACCESSIBILITY_STEP_PT,
+      y: position.y + action.y * ACCESSIBILITY_STEP_PT,
     });
     onMoveEnd?.();
   }
@@ -100,8 +100,8 @@ const styles = StyleSheet.create((theme) => ({
   ring: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: RING_SIZE,
-    height: RING_SIZE,
+    width: RING_SIZE_PT,
+    height: RING_SIZE_PT,
     borderRadius: theme.radii.full,
     borderWidth: 3,
     borderColor: CANVAS_COLORS.cornerMark,
@@ -109,8 +109,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   pressedRing: { width: theme.sizes.canvasTouchTarget, height: theme.sizes.canvasTouchTarget },
   centerDot: {
-    width: CENTER_DOT_SIZE,
-    height: CENTER_DOT_SIZE,
+    width: CENTER_DOT_SIZE_PT,
+    height: CENTER_DOT_SIZE_PT,
     borderRadius: theme.radii.full,
     backgroundColor: CANVAS_COLORS.cornerMark,
   },

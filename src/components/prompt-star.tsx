@@ -17,12 +17,12 @@ type PromptStarProps = {
 export function PromptStar({ prompt, size = SIZES.touchTarget }: PromptStarProps) {
   const { t } = useTranslation();
   const playHaptic = useHaptics();
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const setPromptSaved = usePromptStore((state) => state.setPromptSaved);
 
   function toggleSaved(): void {
     playHaptic('selection');
-    guardWrite(() => setPromptSaved(prompt.id, !prompt.saved));
+    runGuardedWrite(() => setPromptSaved(prompt.id, !prompt.saved));
   }
 
   return (

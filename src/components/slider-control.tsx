@@ -6,9 +6,9 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 import { clampNumber, roundToDecimals } from '@/lib/geometry/number';
 
 export const TRACK_HEIGHT = 4;
-const THUMB_SIZE = 24;
+const THUMB_SIZE_PT = 24;
 /** A drag must start sideways by this many points, so that a vertical one scrolls the screen. */
-const DRAG_THRESHOLD = 4;
+const DRAG_THRESHOLD_PT = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export type SliderControlProps = {
@@ -67,7 +67,7 @@ export function SliderControl({
   }
 
   function getTouchValue(x: number): number {
-    const touchFraction = (x - THUMB_SIZE / 2) / (size.width - THUMB_SIZE);
+    const touchFraction = (x - THUMB_SIZE_PT / 2) / (size.width - THUMB_SIZE_PT);
     return snapValue(minimum + touchFraction * (maximum - minimum));
   }
 
@@ -88,13 +88,13 @@ export function SliderControl({
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .activeOffsetX([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
     .onStart(handleDrag)
     .onUpdate(handleDrag)
     .onEnd(() => onChangeEnd?.(dragValue.current));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .maxDistance(THUMB_SIZE / 2)
+    .maxDistance(THUMB_SIZE_PT / 2)
     .onStart(({ x }) => commitValue(getTouchValue(x)));
 
   return (
@@ -123,7 +123,7 @@ const styles = StyleSheet.create((theme) => ({
   slider: {
     height: theme.sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: THUMB_SIZE / 2,
+    paddingHorizontal: THUMB_SIZE_PT / 2,
   },
   track: {
     height: TRACK_HEIGHT,
@@ -135,9 +135,9 @@ const styles = StyleSheet.create((theme) => ({
   fill: { height: '100%', borderRadius: theme.radii.full, backgroundColor: theme.colors.accent },
   thumb: {
     position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginLeft: -THUMB_SIZE / 2,
+    width: THUMB_SIZE_PT,
+    height: THUMB_SIZE_PT,
+    marginLeft: -THUMB_SIZE_PT / 2,
     borderRadius: theme.radii.full,
     borderWidth: 1,
     borderColor: theme.colors.outline,

@@ -6,8 +6,8 @@ import { Typography } from './typography';
 
 const MAX_FONT_SCALE = 1.3;
 /** At the default text size, in points. Equal widths line up the tracks of adjacent rows. */
-const LABEL_WIDTH = 68;
-const VALUE_WIDTH = 42;
+const LABEL_WIDTH_PT = 68;
+const VALUE_WIDTH_PT = 42;
 const TEXT_PROPS = {
   'aria-hidden': true,
   variant: 'label',
@@ -22,7 +22,7 @@ export function SliderRow({ label, isValueShown = true, ...sliderProps }: Slider
 
   return (
     <View style={styles.row}>
-      <Typography {...TEXT_PROPS} style={{ minWidth: LABEL_WIDTH * fontScale }}>
+      <Typography {...TEXT_PROPS} style={{ minWidth: LABEL_WIDTH_PT * fontScale }}>
         {label}
       </Typography>
       <View style={styles.slider}>
@@ -31,7 +31,7 @@ export function SliderRow({ label, isValueShown = true, ...sliderProps }: Slider
       {isValueShown && (
         <Typography
           {...TEXT_PROPS}
-          style={{ minWidth: VALUE_WIDTH * fontScale, textAlign: 'right' }}
+          style={{ minWidth: VALUE_WIDTH_PT * fontScale, textAlign: 'right' }}
         >
           {sliderProps.valueText}
         </Typography>

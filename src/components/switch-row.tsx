@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native-unistyles';
 import { DURATIONS_MS } from '@/styles/tokens';
 import { ListRow, type ListRowProps } from './list-row';
 
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 3;
+const THUMB_SIZE_PT = 24;
+const THUMB_TRAVEL_PT = 20;
+const TRACK_PADDING_PT = 3;
 
 /** The picture of a switch. The control that holds it takes the press and carries the role. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: DURATIONS_MS.short }) },
+      { translateX: withTiming(isOn ? THUMB_TRAVEL_PT : 0, { duration: DURATIONS_MS.short }) },
     ],
   }));
 
@@ -45,15 +45,15 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 const styles = StyleSheet.create((theme) => ({
   track: {
     alignItems: 'flex-start',
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    padding: TRACK_PADDING,
+    width: THUMB_SIZE_PT + THUMB_TRAVEL_PT + 2 * TRACK_PADDING_PT,
+    padding: TRACK_PADDING_PT,
     borderRadius: theme.radii.full,
     backgroundColor: theme.colors.border,
   },
   activeTrack: { backgroundColor: theme.colors.accent },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    width: THUMB_SIZE_PT,
+    height: THUMB_SIZE_PT,
     borderRadius: theme.radii.full,
     backgroundColor: theme.colors.thumb,
   },

@@ -22,7 +22,7 @@ function getStepRoutes({ id: layerId, draftStep }: Layer): StackRoute[] {
   return draftStep === 'canvas' ? [canvasRoute] : [canvasRoute, { name: 'Reflection', params }];
 }
 
-/** The moves of the four-step entry flow that replace screens, rather than push or pop one. */
+/** The navigation actions of the four-step entry flow that reset the stack. */
 export function useEntryNavigation() {
   const { t } = useTranslation();
   const rootNavigation = use(NavigationContainerRefContext);

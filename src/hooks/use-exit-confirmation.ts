@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** While `isRequired`, holds back a stack screen's removal. Returns props for a `ConfirmSheet`. */
+/** While `isRequired`, prevents a stack screen's removal. Returns props for a `ConfirmSheet`. */
 export function useExitConfirmation(isRequired: boolean) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);

@@ -10,7 +10,7 @@ import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SnapshotRecovery } from '@/features/snapshot/snapshot-recovery';
 import type { TabParamList } from './types';
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT_PT = 58;
 
 const TAB_ICONS = {
   Journal: 'book',
@@ -39,7 +39,11 @@ export function TabNavigator() {
           tabBarLabelPosition: 'below-icon',
           tabBarAllowFontScaling: false,
           tabBarLabelStyle: text.footnote,
-          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 0, elevation: 0 },
+          tabBarStyle: {
+            height: TAB_BAR_HEIGHT_PT + insets.bottom,
+            borderTopWidth: 0,
+            elevation: 0,
+          },
           tabBarIcon: ({ focused }) => (
             <Icon
               name={focused ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}

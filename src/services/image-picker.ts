@@ -53,8 +53,9 @@ export const deviceImagePicker: ImagePicker = {
     if (!result) return null;
     if ('code' in result) throw new Error(`pending photo failed: ${result.code} ${result.message}`);
     const photo = mapPickerResult(result);
-    if (photo.status === 'tooLarge')
+    if (photo.status === 'tooLarge') {
       throw new RangeError('pending photo exceeds MAX_PHOTO_MEGAPIXELS');
+    }
     return photo.status === 'picked' ? photo.uri : null;
   },
   deleteCachedPhotos: () => deleteCacheDirectory('ImagePicker'),
