@@ -11,7 +11,7 @@ type ChipProps = {
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
-  /** Narrows the padding, for a chip whose width a grid sets. */
+  /** Fills a grid's cell, with narrower padding. */
   isInGrid?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -49,8 +49,9 @@ export function Chip({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { maxWidth: '100%' },
+  container: { maxWidth: '100%', justifyContent: 'center' },
   chip: {
+    flexGrow: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -65,5 +66,5 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.cardBackground,
   },
   selected: { backgroundColor: theme.colors.accent },
-  inGrid: { paddingHorizontal: 0 },
+  inGrid: { flexGrow: 1, paddingHorizontal: 0 },
 }));

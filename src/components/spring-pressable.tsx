@@ -11,7 +11,10 @@ type SpringPressableProps = Omit<
   'style' | 'children' | 'onPressIn' | 'onPressOut'
 > & {
   children: ReactNode;
-  /** The control's appearance. */
+  /**
+   * The control's appearance. It fills the container's height. Set `flexGrow: 0` where the content
+   * decides the container's width: Yoga would expand that container to all the available height.
+   */
   style?: StyleProp<ViewStyle>;
   /** The control's position and size in its parent. */
   containerStyle?: StyleProp<ViewStyle>;
