@@ -7,7 +7,7 @@ import { ensureDirectory } from './files/directories';
 import { openFileReader } from './files/file-reader';
 
 /** `reader` reads a temporary copy, which `reader.close()` deletes. */
-export type ArchiveResult =
+type ArchiveResult =
   { status: 'picked'; fileName: string; reader: FileReader } | { status: 'cancelled' };
 
 export type FilePicker = {

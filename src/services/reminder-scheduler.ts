@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { getPermissionStatus, type PermissionStatus } from './permission';
 
-export type WeeklyReminder = {
+type WeeklyReminder = {
   /** 0 is Sunday. */
   weekdays: number[];
   hour: number;
