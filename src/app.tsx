@@ -29,13 +29,14 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <ErrorBoundary FallbackComponent={ErrorScreen}>
               <StoresProvider>
-                <AppearanceEffects />
                 <BackupCleanup />
                 <AppLockGate>
                   <ErrorBoundary FallbackComponent={ErrorScreen}>
                     <RootNavigator />
                   </ErrorBoundary>
                 </AppLockGate>
+                {/* Last, so that the views above subscribe to the theme before it is first set. */}
+                <AppearanceEffects />
               </StoresProvider>
             </ErrorBoundary>
           </ServicesContext>
