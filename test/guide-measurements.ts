@@ -1,6 +1,7 @@
+import { getSum } from '@/lib/collections';
 import { getDistance } from '@/lib/geometry/point';
 import { getGuidePaths } from '@/lib/guide/guide-paths';
-import { getAngle, getAngleDifference, getSum } from '@/lib/guide/math';
+import { getAngle, getAngleDifference } from '@/lib/guide/math';
 
 // Measures the curves that the app draws, in millimetres on a sheet with the area of A4.
 
@@ -64,7 +65,8 @@ export function getShapes(sheet, kind) {
 }
 
 export function getStrokeLength({ points }) {
-  return getSum(points.slice(1).map((point, index) => getDistance(points[index], point)));
+  const segments = points.slice(1).map((point, index) => [points[index], point]);
+  return getSum(segments, ([from, to]) => getDistance(from, to));
 }
 
 export function getMinTurnRadius({ points }) {

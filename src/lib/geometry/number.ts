@@ -1,3 +1,9 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function interpolateNumber(from: number, to: number, fraction: number): number {
+  return from + (to - from) * fraction;
+}
+
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);

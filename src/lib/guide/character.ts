@@ -1,8 +1,8 @@
+import { getMean, getSum } from '@/lib/collections';
 import builtInFeelings from '@/models/data/feelings.json';
 import { type BuiltInFeelingId, type CustomFeeling, isBuiltInFeelingId } from '@/models/feeling';
 import { ELEMENT_TYPES, type ElementType } from '@/models/guide';
 import { FLOW_FIELD_NAMES, type FlowFieldName } from './layout/flow-fields';
-import { getMean, getSum } from './math';
 import { isSlenderMotif, isStrokeType } from './motifs/motif';
 import { MOTIF_NAMES, MOTIFS, type MotifName } from './motifs/motif-catalog';
 
@@ -62,7 +62,7 @@ function getCharacter(feelingId: string, customFeelings: readonly CustomFeeling[
 }
 
 function getElementShare({ elementMix }: Character, type: ElementType): number {
-  return (elementMix[type] ?? 0) / getSum(Object.values(elementMix));
+  return (elementMix[type] ?? 0) / getSum(Object.values(elementMix), (weight) => weight);
 }
 
 /** Averages the feelings' numbers and joins their lists. The order of `feelingIds` has no effect. */
@@ -71,8 +71,7 @@ export function blendCharacters(
   customFeelings: readonly CustomFeeling[],
 ): Character {
   const characters = [...feelingIds].sort().map((id) => getCharacter(id, customFeelings));
-  const blendValues = (getValue: (character: Character) => number) =>
-    getMean(characters.map(getValue));
+  const blendValues = (getValue: (character: Character) => number) => getMean(characters, getValue);
   return {
     elementMix: Object.fromEntries(
       ELEMENT_TYPES.map((type) => [

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
+import { getMean } from '@/lib/collections';
 import { BUILT_IN_FEELING_IDS } from '@/models/feeling';
 import { getShapes, getStrokeLength, measureGuide } from '../../../test/guide-measurements';
 import { generateGuide } from './generate-guide';
-import { getMean } from './math';
 
 const A_SERIES_ASPECT = 210 / 297;
 const INTENSITIES = [1, 2, 3, 4, 5];
@@ -52,7 +52,7 @@ describe('slowDown', () => {
   );
 
   function getSlowToDefaultRatio(measureStroke) {
-    return getMean(slowStrokes.map(measureStroke)) / getMean(defaultStrokes.map(measureStroke));
+    return getMean(slowStrokes, measureStroke) / getMean(defaultStrokes, measureStroke);
   }
 
   it('lengthens strokes', () => {

@@ -1,8 +1,7 @@
-import { roundToDecimals } from '@/lib/geometry/number';
+import { interpolateNumber, roundToDecimals } from '@/lib/geometry/number';
 import type { Intention } from '@/models/layer';
 import { MAX_INTENSITY, MIN_INTENSITY } from '@/models/limits';
 import type { Character } from './character';
-import { interpolateNumber } from './math';
 import type { MotifStyle } from './motifs/motif';
 
 /** Lengths are in layout units. */

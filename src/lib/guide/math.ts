@@ -1,26 +1,7 @@
 import type { Point } from '@/models/geometry';
 
 export const FULL_TURN = 2 * Math.PI;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const ORIGIN: Point = { x: 0, y: 0 };
-
-export function interpolateNumber(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
-
-export function getSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-export function getMean(values: readonly number[]): number {
-  return getSum(values) / values.length;
-}
-
-/** Returns the first item with the highest score. `getScore` is called once per item. */
-export function findBestItem<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
-  const scores = items.map(getScore);
-  return items[scores.indexOf(Math.max(...scores))];
-}
 
 /** Returns `count` items. `fraction` runs evenly from 0 to 1, so `count` must be at least 2. */
 export function createSeries<Item>(

@@ -1,8 +1,8 @@
+import { findBestItem } from '@/lib/collections';
 import type { Random } from '@/lib/random';
 import { ELEMENT_TYPES, type ElementType } from '@/models/guide';
 import type { Character } from './character';
 import type { GuideStyle } from './guide-style';
-import { findBestItem } from './math';
 import { isStrokeType, type Motif } from './motifs/motif';
 import { MOTIFS, type MotifName, NARROW_MOTIFS } from './motifs/motif-catalog';
 

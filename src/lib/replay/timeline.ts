@@ -1,4 +1,4 @@
-import { interpolateNumber } from '@/lib/guide/math';
+import { interpolateNumber } from '@/lib/geometry/number';
 import type { GuideState } from '@/models/guide';
 import type { TraceEvent } from '@/models/trace-event';
 import type { CaptionKey } from './captions';

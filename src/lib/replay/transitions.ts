@@ -1,5 +1,4 @@
-import { clampNumber, normalizeAngle } from '@/lib/geometry/number';
-import { interpolateNumber } from '@/lib/guide/math';
+import { clampNumber, interpolateNumber, normalizeAngle } from '@/lib/geometry/number';
 import type { Transform } from '@/models/geometry';
 import type { GuideTransform } from '@/models/guide';
 

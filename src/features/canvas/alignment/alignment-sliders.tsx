@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { OpacitySlider } from '@/components/opacity-slider';
 import { SliderRow } from '@/components/slider-row';
-import { RADIANS_PER_DEGREE } from '@/lib/guide/math';
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/number';
 import { useAlignmentStore, useCanvas } from '../canvas-context';
 import { SCALE_RANGE } from '../stage/guide-transform';
 

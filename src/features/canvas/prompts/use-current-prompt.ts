@@ -10,7 +10,7 @@ type EmptyReason = 'noneStarred' | 'noneEnabled' | 'noneEnabledInFilter';
 
 /** The prompt card of this drawing, and the actions that change it. */
 export function useCurrentPrompt() {
-  const guardWrite = useGuardedWrite();
+  const runGuardedWrite = useGuardedWrite();
   const prompts = usePrompts();
   const setPromptsEnabled = usePromptStore((state) => state.setPromptsEnabled);
   const queue = useSessionStore((state) => state.promptQueue);
@@ -30,7 +30,7 @@ export function useCurrentPrompt() {
 
   function enableOnePrompt(): void {
     const disabledPrompt = selectPrompt(prompts, queue, seed);
-    if (disabledPrompt) guardWrite(() => setPromptsEnabled([disabledPrompt], true));
+    if (disabledPrompt) runGuardedWrite(() => setPromptsEnabled([disabledPrompt], true));
   }
 
   return {

@@ -1,5 +1,5 @@
+import { findBestItem } from '@/lib/collections';
 import { type Axis, type Bounds, getArea, getExtent, getShorterAxis, splitBounds } from '../bounds';
-import { findBestItem } from '../math';
 import { isSlenderMotif, type Motif } from '../motifs/motif';
 import { BROAD_MOTIFS, NARROW_MOTIFS } from '../motifs/motif-catalog';
 import type { LayoutState } from './layout-state';

@@ -1,9 +1,9 @@
+import { interpolateNumber, RADIANS_PER_DEGREE } from '@/lib/geometry/number';
 import type { Random } from '@/lib/random';
 import type { Point } from '@/models/geometry';
 import type { Bounds } from '../bounds';
 import type { Character } from '../character';
 import type { GuideStyle } from '../guide-style';
-import { interpolateNumber, RADIANS_PER_DEGREE } from '../math';
 import { FLOW_FIELDS, type Flows } from './flow-fields';
 import { getDrawingArea } from './sheet';
 

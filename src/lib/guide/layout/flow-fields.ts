@@ -1,7 +1,8 @@
+import { interpolateNumber } from '@/lib/geometry/number';
 import { getDistance } from '@/lib/geometry/point';
 import type { Random } from '@/lib/random';
 import type { Point } from '@/models/geometry';
-import { FULL_TURN, getAngle, interpolateNumber, movePoint } from '../math';
+import { FULL_TURN, getAngle, movePoint } from '../math';
 
 /** Returns the direction that an element follows at `point`. */
 export type FlowField = (point: Point) => number;

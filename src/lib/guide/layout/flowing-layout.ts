@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../math';
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/number';
 import type { Motif } from '../motifs/motif';
 import { NARROW_MOTIFS } from '../motifs/motif-catalog';
 import type { MotifSelection } from '../select-motifs';

@@ -1,8 +1,8 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, interpolateNumber } from '@/lib/geometry/number';
 import type { Point } from '@/models/geometry';
 import { getInset } from '../bounds';
 import { getSpineLength } from '../frame';
-import { createSeries, interpolateNumber } from '../math';
+import { createSeries } from '../math';
 import { isSlenderMotif, type Motif } from '../motifs/motif';
 import { MIN_BEND_RADIUS_PER_WIDTH } from './draw-element';
 import type { FlowField } from './flow-fields';

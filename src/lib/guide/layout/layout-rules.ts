@@ -1,8 +1,10 @@
+import { getSum } from '@/lib/collections';
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/number';
 import { getDistance } from '@/lib/geometry/point';
 import type { Point } from '@/models/geometry';
 import { type Bounds, getArea } from '../bounds';
 import { getMarkBounds } from '../marks';
-import { getAngle, getAngleDifference, getSum, ORIGIN, RADIANS_PER_DEGREE } from '../math';
+import { getAngle, getAngleDifference, ORIGIN } from '../math';
 import { getCenterOfMass, type PlacedElement } from './layout-state';
 
 // Lengths are in layout units.

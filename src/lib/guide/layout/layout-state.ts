@@ -1,10 +1,10 @@
+import { getSum } from '@/lib/collections';
 import type { Random } from '@/lib/random';
 import type { Point } from '@/models/geometry';
 import type { ElementType } from '@/models/guide';
 import type { Bounds } from '../bounds';
 import type { GuideStyle } from '../guide-style';
 import { type Mark, sampleInk } from '../marks';
-import { getSum } from '../math';
 import type { Composition } from './composition';
 import { createDistanceField, type DistanceField } from './distance-field';
 
@@ -49,10 +49,10 @@ export function addElement(state: LayoutState, element: PlacedElement): void {
 }
 
 export function getCenterOfMass(elements: PlacedElement[]): Point {
-  const totalArea = getSum(elements.map(({ area }) => area));
+  const totalArea = getSum(elements, ({ area }) => area);
   return {
-    x: getSum(elements.map(({ bounds, area }) => bounds.x * area)) / totalArea,
-    y: getSum(elements.map(({ bounds, area }) => bounds.y * area)) / totalArea,
+    x: getSum(elements, ({ bounds, area }) => bounds.x * area) / totalArea,
+    y: getSum(elements, ({ bounds, area }) => bounds.y * area) / totalArea,
   };
 }
 

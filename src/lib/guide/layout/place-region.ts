@@ -1,7 +1,8 @@
+import { findBestItem } from '@/lib/collections';
 import { getDistance } from '@/lib/geometry/point';
 import type { Point } from '@/models/geometry';
 import { type Bounds, getArea, getInset } from '../bounds';
-import { createSeries, findBestItem } from '../math';
+import { createSeries } from '../math';
 import type { Motif } from '../motifs/motif';
 import { createFlowFrame, drawElement, fitElement } from './draw-element';
 import { getBalancePoint, type LayoutState, type PlacedElement } from './layout-state';

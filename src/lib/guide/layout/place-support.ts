@@ -1,7 +1,7 @@
+import { findBestItem } from '@/lib/collections';
 import { getDistance } from '@/lib/geometry/point';
 import { createFrame } from '../frame';
 import { sampleInk } from '../marks';
-import { findBestItem } from '../math';
 import type { Motif } from '../motifs/motif';
 import { drawElement, fitElement } from './draw-element';
 import { findLanes, type Lane } from './lanes';

@@ -1,7 +1,8 @@
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/number';
 import { applyTransform } from '@/lib/geometry/transform';
 import type { Random } from '@/lib/random';
 import { IDENTITY_TRANSFORM, type Point } from '@/models/geometry';
-import { getAngle, movePoint, ORIGIN, RADIANS_PER_DEGREE } from '../math';
+import { getAngle, movePoint, ORIGIN } from '../math';
 
 type BendOptions = {
   /** The radius at the apex of each bend. */

@@ -1,6 +1,7 @@
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/number';
 import { getDistance } from '@/lib/geometry/point';
 import type { Point } from '@/models/geometry';
-import { getAngle, getAngleDifference, movePoint, RADIANS_PER_DEGREE } from '../math';
+import { getAngle, getAngleDifference, movePoint } from '../math';
 import { sampleCurve } from './curves';
 
 const MAX_STEP_ANGLE = 55 * RADIANS_PER_DEGREE;

@@ -1,8 +1,8 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, interpolateNumber } from '@/lib/geometry/number';
 import type { Point } from '@/models/geometry';
 import { getBounds } from '../bounds';
 import type { Frame } from '../frame';
-import { createSeries, getAngle, getAngleDifference, interpolateNumber, movePoint } from '../math';
+import { createSeries, getAngle, getAngleDifference, movePoint } from '../math';
 
 /** Returns the number of spline points that keeps one full turn of `radius` visibly round. */
 export function getPointsPerTurn(radius: number): number {

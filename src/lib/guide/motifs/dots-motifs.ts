@@ -1,9 +1,9 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, interpolateNumber } from '@/lib/geometry/number';
 import { getDistance } from '@/lib/geometry/point';
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
 import { type Circle, createDots, type Mark, MIN_DOT_RADIUS } from '../marks';
-import { createSeries, FULL_TURN, interpolateNumber } from '../math';
+import { createSeries, FULL_TURN } from '../math';
 import type { Motif, MotifStyle } from './motif';
 import { createEnvelope, getRepeatCount } from './variation';
 

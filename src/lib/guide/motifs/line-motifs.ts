@@ -1,8 +1,9 @@
+import { interpolateNumber } from '@/lib/geometry/number';
 import { getDistance, interpolatePoint } from '@/lib/geometry/point';
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
 import { createStroke, createStrokes, type Mark } from '../marks';
-import { createSeries, interpolateNumber, movePoint } from '../math';
+import { createSeries, movePoint } from '../math';
 import { fitCurvesToFrame, sampleCurve } from './curves';
 import type { Motif, MotifStyle } from './motif';
 import { createEnvelope, createGradedFractions, createNoise, getRepeatCount } from './variation';

@@ -1,10 +1,10 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, interpolateNumber } from '@/lib/geometry/number';
 import { getDistance, interpolatePoint } from '@/lib/geometry/point';
 import type { Random } from '@/lib/random';
 import type { Point } from '@/models/geometry';
 import type { Frame } from '../frame';
 import { createStrokes, type Mark } from '../marks';
-import { createSeries, FULL_TURN, interpolateNumber, movePoint, ORIGIN } from '../math';
+import { createSeries, FULL_TURN, movePoint, ORIGIN } from '../math';
 import { fitCurvesToFrame, getPointsPerTurn, sampleCurve } from './curves';
 import type { Motif, MotifStyle } from './motif';
 import { createEnvelope, createIntegral, createNoise, getRepeatCount } from './variation';

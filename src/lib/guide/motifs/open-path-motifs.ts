@@ -1,7 +1,8 @@
+import { interpolateNumber } from '@/lib/geometry/number';
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
 import { createStroke, createStrokes, type Mark } from '../marks';
-import { createSeries, FULL_TURN, interpolateNumber, movePoint, ORIGIN } from '../math';
+import { createSeries, FULL_TURN, movePoint, ORIGIN } from '../math';
 import { traceBends } from './bends';
 import { roundPathCorners } from './corners';
 import { fitCurvesToFrame, getPointsPerTurn, offsetCurve, sampleCurve } from './curves';

@@ -1,9 +1,10 @@
+import { interpolateNumber } from '@/lib/geometry/number';
 import { applyTransform } from '@/lib/geometry/transform';
 import type { Random } from '@/lib/random';
 import type { Point } from '@/models/geometry';
 import type { Frame } from '../frame';
 import { createRegion, type Mark } from '../marks';
-import { createSeries, FULL_TURN, interpolateNumber, movePoint, ORIGIN } from '../math';
+import { createSeries, FULL_TURN, movePoint, ORIGIN } from '../math';
 import { joinEdges } from './corners';
 import { fitCurvesToFrame } from './curves';
 import type { Motif, MotifStyle } from './motif';

@@ -1,9 +1,9 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, interpolateNumber } from '@/lib/geometry/number';
 import type { Random } from '@/lib/random';
 import type { Point } from '@/models/geometry';
 import type { Frame } from '../frame';
 import { createStrokes, type Mark } from '../marks';
-import { FULL_TURN, interpolateNumber, movePoint, ORIGIN } from '../math';
+import { FULL_TURN, movePoint, ORIGIN } from '../math';
 import { fitCurvesToFrame, getPointsPerTurn, sampleCurve } from './curves';
 import type { Motif, MotifStyle } from './motif';
 import {

@@ -1,6 +1,6 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, interpolateNumber } from '@/lib/geometry/number';
 import type { Random } from '@/lib/random';
-import { createSeries, FULL_TURN, interpolateNumber } from '../math';
+import { createSeries, FULL_TURN } from '../math';
 
 type Profile = (fraction: number) => number;
 

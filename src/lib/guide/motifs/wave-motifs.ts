@@ -1,8 +1,8 @@
-import { clampNumber } from '@/lib/geometry/number';
+import { clampNumber, interpolateNumber } from '@/lib/geometry/number';
 import type { Random } from '@/lib/random';
 import type { Frame } from '../frame';
 import { createStroke, createStrokes, type Mark } from '../marks';
-import { createSeries, FULL_TURN, interpolateNumber } from '../math';
+import { createSeries, FULL_TURN } from '../math';
 import { roundPathCorners } from './corners';
 import { fitCurvesToFrame, sampleCurve } from './curves';
 import type { Motif, MotifStyle } from './motif';

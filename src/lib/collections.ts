@@ -1,0 +1,15 @@
+export function getSum<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  let sum = 0;
+  for (let index = 0; index < items.length; index += 1) sum += getValue(items[index]);
+  return sum;
+}
+
+export function getMean<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return getSum(items, getValue) / items.length;
+}
+
+/** Returns the first item with the highest score. `getScore` is called once per item. */
+export function findBestItem<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+}
