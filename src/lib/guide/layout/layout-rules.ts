@@ -48,7 +48,7 @@ export function isOffCenter({ bounds }: PlacedElement): boolean {
 
 /** Returns false when the elements cluster in one part of `area`. Larger elements must span more of it. */
 export function isBalanced(elements: PlacedElement[], area: Bounds): boolean {
-  const coverage = getSum(elements.map((element) => element.area)) / getArea(area);
+  const coverage = getSum(elements, (element) => element.area) / getArea(area);
   const minSpan = Math.min(0.86, 0.87 * Math.sqrt(coverage));
   const bounds = getMarkBounds(elements.flatMap((element) => element.marks));
   const centerOfMass = getCenterOfMass(elements);
