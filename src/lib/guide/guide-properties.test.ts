@@ -39,12 +39,23 @@ const inputArbitrary = fc.record({
     .map(([format, orientation]) => getPaperAspect(format, orientation)),
 });
 
+/** The seed is fixed, so the properties receive the same inputs and can share their guides. */
+const samplesByInput = new Map();
+
+function getSample(input) {
+  const key = JSON.stringify(input);
+  if (!samplesByInput.has(key)) {
+    const guide = generateGuide(input);
+    const sheet = measureGuide(guide.geometry, input.paperAspect);
+    samplesByInput.set(key, { input, guide, sheet });
+  }
+  return samplesByInput.get(key);
+}
+
 function checkGuides(checkGuide, overrides = {}) {
   fc.assert(
     fc.property(inputArbitrary, (generatedInput) => {
-      const input = { ...generatedInput, ...overrides };
-      const guide = generateGuide(input);
-      checkGuide({ input, guide, sheet: measureGuide(guide.geometry, input.paperAspect) });
+      checkGuide(getSample({ ...generatedInput, ...overrides }));
     }),
   );
 }
