@@ -18,6 +18,7 @@ const COMMONJS_PATHS = [
   'react-native/Libraries/Renderer/implementations/',
   'expo/virtual/streams.js',
   '@shopify/flash-list/dist/',
+  '@shopify/react-native-skia/lib/commonjs/',
   'react-native-(gesture-handler|screens|svg)/lib/commonjs/.*\\.js$',
 ];
 
@@ -29,6 +30,7 @@ const BOTH_PLATFORM_TESTS = [
   'test/acceptance/*.test.tsx',
   'src/*.test.tsx',
   'src/services/**/*.test.{ts,tsx}',
+  'src/features/app-lock/app-lock.test.tsx',
   'src/features/canvas/canvas-screen.test.tsx',
   'src/features/prompts/prompts-screen.test.tsx',
 ];
