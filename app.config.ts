@@ -91,6 +91,8 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so the first plugin sees the entitlements of all the others.
     './plugins/without-push-entitlement.ts',
     './plugins/with-backup-exclusion.ts',
+    // Without the scene life cycle, an app built with Xcode 27 is terminated at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },

@@ -25,3 +25,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The preset's `performance.now` is a `jest.fn`, which would retain each of React's many calls.
 performance.now = Date.now;
+
+// On Android, importing the navigation bar requires its native module.
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));

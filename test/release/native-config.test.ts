@@ -25,6 +25,13 @@ describe('Android', () => {
     expect(listBlockedPermissions(config)).toContain('com.google.android.c2dm.permission.RECEIVE');
   });
 
+  it('keeps the layout left to right in every system language', () => {
+    expect(config.modResults.android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
   it('disables cloud backup', () => {
     const [application] = config.modResults.android.manifest.manifest.application;
 
@@ -52,6 +59,12 @@ describe('iOS', () => {
 
   it('explains every permission in Spanish', () => {
     expect(Object.keys(config.locales.es.ios).sort()).toEqual(usageKeys);
+  });
+
+  it('adopts the scene life cycle that iOS 27 requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
   });
 
   it('has no push, iCloud or other entitlement', () => {

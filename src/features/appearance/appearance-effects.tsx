@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import i18next from 'i18next';
 import { useLayoutEffect } from 'react';
@@ -27,6 +28,7 @@ export function AppearanceEffects() {
   const { appearance } = useServices();
   const themePreference = useSetting('theme');
   const themeName = useThemeName();
+  const systemBarStyle = THEMES[themeName].isDark ? 'light' : 'dark';
   const isMotionReduced = useIsMotionReduced();
   const language = selectLanguage(useSetting('language'), useLocales());
 
@@ -45,7 +47,8 @@ export function AppearanceEffects() {
 
   return (
     <>
-      <StatusBar style={THEMES[themeName].isDark ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
     </>
   );
