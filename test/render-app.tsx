@@ -41,7 +41,7 @@ export function enterText(label, text) {
 export function adjustSlider(name, stepCount) {
   const actionName = stepCount > 0 ? 'increment' : 'decrement';
   for (let index = 0; index < Math.abs(stepCount); index += 1) {
-    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
   }

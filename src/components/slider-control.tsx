@@ -101,7 +101,8 @@ export function SliderControl({
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` sets no trait, so VoiceOver could not adjust the value.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         // Android accepts only integers in an accessibility range.
         aria-valuemin={0}

@@ -110,7 +110,7 @@ describe('a layer’s opacity', () => {
     adjustSlider('Layer 1 opacity', -1);
 
     expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '100%' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '100%' });
   });
 });
 

@@ -23,7 +23,7 @@ async function openReplay() {
   await pressControl('Replay');
 }
 
-const getScrubber = () => screen.getByRole('slider', { name: 'Replay position' });
+const getScrubber = () => screen.getByRole('adjustable', { name: 'Replay position' });
 const getGuidePaths = () => within(screen.getByTestId('replay-guide')).UNSAFE_getAllByType(Path);
 
 it('replays the layer that the user picks', async () => {
