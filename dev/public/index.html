@@ -18,6 +18,16 @@
         overflow: hidden;
       }
 
+      /*
+       * A covered stack screen keeps its layout, as on a phone. Under the navigator's inline
+       * `display: none`, every FlashList row would measure zero, and all of them would mount.
+       */
+      [aria-hidden="true"][style*="display: none"] {
+        /* biome-ignore lint/complexity/noImportantStyles: overrides an inline style */
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* In a desktop window, the app is as large as a phone. */
       @media (min-width: 600px) and (pointer: fine) {
         html {

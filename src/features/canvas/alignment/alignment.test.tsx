@@ -111,7 +111,9 @@ it('reopens from More with the saved alignment after a relaunch', async () => {
   await pressControl('More');
   await pressControl('Align previous layer');
 
-  expect(screen.getByRole('adjustable', { name: 'Previous layer rotation' })).toHaveAccessibilityValue({
+  expect(
+    screen.getByRole('adjustable', { name: 'Previous layer rotation' }),
+  ).toHaveAccessibilityValue({
     text: '15°',
   });
 });
