@@ -13,3 +13,22 @@ export function findBestItem<Item>(items: readonly Item[], getScore: (item: Item
   const scores = items.map(getScore);
   return items[scores.indexOf(Math.max(...scores))];
 }
+
+/** Returns at most `count` items, in descending order of score. */
+export function selectBest<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+  count: number,
+): Item[] {
+  return items
+    .map((item) => ({ item, score: getScore(item) }))
+    .sort((first, second) => second.score - first.score)
+    .slice(0, count)
+    .map(({ item }) => item);
+}
+
+/** Returns at most `count` evenly spaced items. */
+export function selectEvenly<Item>(items: readonly Item[], count: number): Item[] {
+  const stride = Math.ceil(items.length / count);
+  return items.filter((_, index) => index % stride === 0);
+}

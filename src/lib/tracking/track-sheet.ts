@@ -1,7 +1,7 @@
+import { getMean } from '@/lib/collections';
 import { isConvexClockwise } from '@/lib/geometry/polygon';
 import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
-import { getMean } from './collections';
 import { getMaxCornerDistance } from './corners';
 import {
   createAppearance,

@@ -1,5 +1,5 @@
+import { selectBest } from '@/lib/collections';
 import type { Quad, Size } from '@/models/geometry';
-import { selectBest } from '../collections';
 import type { EdgeLine } from './edge-line';
 import { findLineCorners, type LineCorner } from './line-corners';
 

@@ -1,7 +1,7 @@
+import { selectEvenly } from '@/lib/collections';
 import { getDistance } from '@/lib/geometry/point';
 import type { Point } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
-import { selectEvenly } from '../collections';
 import { type EdgeColors, getColorDistance } from '../color-difference';
 import { getMeanColor } from '../log-color';
 import { fitLine, getPointOnLine, getPositionOnLine, type Line } from './line';

@@ -1,4 +1,4 @@
-import { getSum, selectBest } from '../collections';
+import { getSum, selectBest } from '@/lib/collections';
 import { type EdgeColors, getColorSimilarity } from '../color-difference';
 import type { EdgeInterval, EdgeLine } from './edge-line';
 import { CELL_SIZE_PX } from './edge-points';

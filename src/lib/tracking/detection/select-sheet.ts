@@ -1,6 +1,6 @@
+import { getMean, getSum } from '@/lib/collections';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import type { RgbaFrame } from '@/models/tracking';
-import { getMean, getSum } from '../collections';
 import { type Candidate, getCandidateCorners } from './candidate-quads';
 import { type GapModel, integrateOverGaps } from './gap-evidence';
 import { getPriorPenalty } from './sheet-prior';

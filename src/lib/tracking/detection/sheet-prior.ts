@@ -1,6 +1,6 @@
+import { getMean } from '@/lib/collections';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import type { Quad, Size } from '@/models/geometry';
-import { getMean } from '../collections';
 import type { EdgeColors } from '../color-difference';
 import { getGrayLuma } from '../log-color';
 import { getSheetShape } from '../sheet-shape';

@@ -1,5 +1,5 @@
+import { findBestItem, getSum } from '@/lib/collections';
 import type { RgbaFrame } from '@/models/tracking';
-import { findBest, getSum } from '../collections';
 import type { EdgeColors } from '../color-difference';
 import { type Candidate, findCandidates } from './candidate-quads';
 import type { EdgeLine } from './edge-line';
@@ -25,7 +25,7 @@ function isPaperBoundary(edge: EdgeColors, reference: EdgeLine): boolean {
 /** Returns the line whose colours most of the sheet's visible outline shares. */
 function findTypicalLine(sheet: Candidate): EdgeLine {
   const lines = sheet.map((side) => side.start.outgoing.line);
-  return findBest(lines, (line) =>
+  return findBestItem(lines, (line) =>
     getSum(sheet, (side) => (isPaperBoundary(side.start.outgoing.line, line) ? side.support : 0)),
   );
 }

@@ -1,4 +1,4 @@
-import { findBest, getSum, selectEvenly } from '../collections';
+import { findBestItem, getSum, selectEvenly } from '@/lib/collections';
 import { getColorSimilarity, interpolateColor } from '../color-difference';
 import { type Outline, SCANLINES_PER_SIDE, STRONGEST_EDGE_MATCHER } from './measure-outline';
 import type { EdgeAppearance, EdgeMatcher } from './scanline';
@@ -39,7 +39,7 @@ function countMatches(expected: EdgeAppearance, edges: EdgeAppearance[]): number
 /** Returns one of `edges` that is like many of `allEdges`, and is strong enough not to be noise. */
 function findTypicalEdge(edges: EdgeAppearance[], allEdges: EdgeAppearance[]): EdgeAppearance {
   const candidates = selectEvenly(edges, MAX_TYPICAL_EDGE_CANDIDATE_COUNT);
-  return findBest(
+  return findBestItem(
     candidates,
     (edge) => countMatches(edge, allEdges) * STRONGEST_EDGE_MATCHER.getWeight(edge),
   );

@@ -1,6 +1,6 @@
+import { getSum } from '@/lib/collections';
 import type { Quad } from '@/models/geometry';
 import type { RgbaFrame } from '@/models/tracking';
-import { getSum } from '../collections';
 import { type EdgeSample, scanSide } from './scan-side';
 import type { EdgeMatcher } from './scanline';
 import { findConsensus } from './side-consensus';

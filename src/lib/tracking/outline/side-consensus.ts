@@ -1,4 +1,4 @@
-import { findBest, getSum, selectBest } from '../collections';
+import { findBestItem, getSum, selectBest } from '@/lib/collections';
 import type { EdgeSample } from './scan-side';
 
 /** A sample's expected `offset`, as a linear function of its `fraction`. */
@@ -46,7 +46,7 @@ function getLineScore(samples: EdgeSample[], { intercept, slope }: OffsetLine): 
 /** Returns the samples on the best-supported straight line, or none if that line is too weak. */
 export function findConsensus(samples: EdgeSample[]): EdgeSample[] {
   if (samples.length < MIN_INLIER_WEIGHT) return [];
-  const { intercept, slope } = findBest(createHypotheses(samples), (line) =>
+  const { intercept, slope } = findBestItem(createHypotheses(samples), (line) =>
     getLineScore(samples, line),
   );
   const inliers = samples.filter(
