@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { PRESS_SPRING } from '@/styles/tokens';
+import { InputBlockedContext } from './input-blocked-context';
 
 const PRESSED_SCALE = 0.97;
 
@@ -12,8 +13,8 @@ type SpringPressableProps = Omit<
 > & {
   children: ReactNode;
   /**
-   * The control's appearance. It fills the container's height. Set `flexGrow: 0` where the content
-   * decides the container's width: Yoga would expand that container to all the available height.
+   * The control's appearance. Use `flexGrow` only when `containerStyle` sets the width: Yoga would
+   * expand a content-sized container to all the available height.
    */
   style?: StyleProp<ViewStyle>;
   /** The control's position and size in its parent. */
@@ -26,6 +27,7 @@ export function SpringPressable({
   containerStyle,
   ...pressableProps
 }: SpringPressableProps) {
+  const isInputBlocked = use(InputBlockedContext);
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -36,19 +38,18 @@ export function SpringPressable({
         onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
         onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
         style={({ pressed }) => [
-          styles.pressable,
           style,
           pressed && styles.pressed,
           pressableProps.disabled && styles.disabled,
         ]}
         {...pressableProps}
+        disabled={pressableProps.disabled || isInputBlocked}
       />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  pressable: { flexGrow: 1 },
   pressed: { opacity: 0.75 },
   disabled: { opacity: 0.4 },
 });

@@ -1,6 +1,7 @@
-import type { Ref } from 'react';
+import { type Ref, use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { InputBlockedContext } from './input-blocked-context';
 
 export type TextBoxProps = Omit<TextInputProps, 'maxLength'> & {
   accessibilityLabel: string;
@@ -11,10 +12,12 @@ export type TextBoxProps = Omit<TextInputProps, 'maxLength'> & {
 
 export function TextBox({ accessibilityLabel, isInvalid, style, ...inputProps }: TextBoxProps) {
   const { theme } = useUnistyles();
+  const isInputBlocked = use(InputBlockedContext);
 
   return (
     <TextInput
       aria-label={accessibilityLabel}
+      readOnly={isInputBlocked}
       placeholderTextColor={theme.colors.textSecondary}
       cursorColor={theme.colors.accentText}
       keyboardAppearance={theme.isDark ? 'dark' : 'light'}

@@ -2,6 +2,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
+import { InputBlockedContext } from '@/components/input-blocked-context';
 import { ServicesContext, useServices } from '@/services/services';
 import { useSetting, useStores } from '@/store/stores';
 import { createLockAwareServices } from './lock-aware-services';
@@ -43,7 +44,11 @@ export function AppLockGate({ children }: PropsWithChildren) {
         collapsable={false}
         style={[styles.container, isCovered && styles.covered]}
       >
-        {hasUnlocked && <ServicesContext value={lockAwareServices}>{children}</ServicesContext>}
+        {hasUnlocked && (
+          <ServicesContext value={lockAwareServices}>
+            <InputBlockedContext value={isLocked}>{children}</InputBlockedContext>
+          </ServicesContext>
+        )}
       </View>
       {isLocked && <LockScreen lockStore={lockStore} />}
     </View>

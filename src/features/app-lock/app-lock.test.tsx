@@ -91,6 +91,19 @@ describe('with the lock on', () => {
     expect(screen.queryByText('No pages yet')).toBeNull();
   });
 
+  it.each(['Calm', 'Note'])(
+    'disables the hidden control %s for a hardware keyboard',
+    async (label) => {
+      await renderApp(services);
+      await openTab('New');
+      setAuthenticationResult('cancelled');
+
+      await setAppStatuses('background', 'active');
+
+      expect(screen.getByLabelText(label, { includeHiddenElements: true })).toBeDisabled();
+    },
+  );
+
   it('keeps unsaved text while it is locked', async () => {
     await renderApp(services);
     await openTab('New');
