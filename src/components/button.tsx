@@ -68,7 +68,6 @@ export function Button({
 const styles = StyleSheet.create((theme) => ({
   container: { maxWidth: '100%', justifyContent: 'center' },
   button: {
-    flexGrow: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

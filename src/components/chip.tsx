@@ -51,7 +51,6 @@ export function Chip({
 const styles = StyleSheet.create((theme) => ({
   container: { maxWidth: '100%', justifyContent: 'center' },
   chip: {
-    flexGrow: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

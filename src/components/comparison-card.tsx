@@ -56,6 +56,7 @@ export function ComparisonCard({
       aria-label={accessibilityLabel}
       onPress={action.onPress}
       containerStyle={styles.cell(fontScale)}
+      style={styles.button}
     >
       {card}
     </SpringPressable>
@@ -72,6 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     flexShrink: 1,
     flexBasis: MIN_CARD_WIDTH_PT * fontScale,
   }),
+  button: { flexGrow: 1 },
   card: { flexGrow: 1, paddingHorizontal: theme.spacing[3] },
   editableCard: { borderColor: theme.colors.accent },
   header: {

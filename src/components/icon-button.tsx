@@ -42,7 +42,6 @@ export function IconButton({
 
 const styles = StyleSheet.create((theme) => ({
   button: (size: number) => ({
-    flexGrow: 0,
     width: size,
     height: size,
     alignItems: 'center',

@@ -81,6 +81,7 @@ const styles = StyleSheet.create((theme) => ({
   neutralChip: { alignSelf: 'flex-start' },
   tileContainer: { flexGrow: 1 },
   tile: {
+    flexGrow: 1,
     gap: theme.spacing[1],
     padding: theme.spacing[1],
     borderRadius: theme.radii.medium,

@@ -57,7 +57,6 @@ const styles = StyleSheet.create((theme) => ({
   container: { paddingVertical: theme.spacing[1] },
   buttonContainer: { alignSelf: 'flex-start', marginHorizontal: theme.sizes.screenMargin },
   button: {
-    flexGrow: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing[2],

@@ -52,7 +52,12 @@ export function PageOverview({ page, layers, isAdjustingOpacity }: PageOverviewP
 const styles = StyleSheet.create((theme) => ({
   picture: { alignSelf: 'center', width: '100%' },
   buttonContainer: { ...StyleSheet.absoluteFillObject },
-  button: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: theme.spacing[1] },
+  button: {
+    flexGrow: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: theme.spacing[1],
+  },
   badge: {
     padding: theme.spacing[1],
     borderRadius: theme.radii.small,

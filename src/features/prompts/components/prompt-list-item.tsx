@@ -50,7 +50,7 @@ export function PromptListItem({ prompt, onEdit }: PromptListItemProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { flexDirection: 'row', gap: 0, padding: 0 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
   wrappedCard: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   fullWidth: { width: '100%', paddingRight: theme.spacing[4] },
   textContainer: { flex: 1 },
@@ -61,5 +61,9 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.spacing[3],
     paddingLeft: theme.spacing[4],
   },
-  switch: { justifyContent: 'center', paddingRight: theme.spacing[3] },
+  switch: {
+    justifyContent: 'center',
+    minHeight: theme.sizes.button,
+    paddingRight: theme.spacing[3],
+  },
 }));

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
-import { ChoiceGroup } from '@/components/choice-group';
 import { PLAYBACK_SPEEDS, type PlaybackStore } from '../playback-store';
 
 export function SpeedControls({ store }: { store: PlaybackStore }) {
@@ -14,15 +13,15 @@ export function SpeedControls({ store }: { store: PlaybackStore }) {
 
   return (
     <ChipRow style={styles.row}>
-      <ChoiceGroup
-        accessibilityLabel={t('replay.speed')}
-        options={PLAYBACK_SPEEDS.map((value) => ({
-          value,
-          label: t('replay.speedValue', { value }),
-        }))}
-        selectedValue={speed}
-        onSelect={setSpeed}
-      />
+      {PLAYBACK_SPEEDS.map((value) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={t('replay.speedValue', { value })}
+          isSelected={value === speed}
+          onPress={() => setSpeed(value)}
+        />
+      ))}
       <Chip
         role="checkbox"
         label={t('replay.skipStill')}
