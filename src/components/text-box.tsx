@@ -17,7 +17,7 @@ export function TextBox({ accessibilityLabel, isInvalid, style, ...inputProps }:
   return (
     <TextInput
       aria-label={accessibilityLabel}
-      readOnly={isInputBlocked}
+      editable={!isInputBlocked}
       placeholderTextColor={theme.colors.textSecondary}
       cursorColor={theme.colors.accentText}
       keyboardAppearance={theme.isDark ? 'dark' : 'light'}

@@ -24,6 +24,10 @@ function applyPoses(poses, paperAspect = A_SERIES_ASPECT) {
   return store.getState().sheetCorners;
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 it('centres a page of the right shape in the frame before any pose', () => {
   const [topLeft, , bottomRight] = applyPoses([[null, 'lost']], 1);
 
@@ -89,9 +93,6 @@ function createStoreFixture(layer = {}, paperAspect = A_SERIES_ASPECT) {
 
 describe('debouncedStatus', () => {
   const FRAME_INTERVAL_MS = 66;
-
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
   /** Each run is `[status, frameCount]`. Returns the values that `debouncedStatus` takes, in order. */
   function getStatusChanges(...runs) {
