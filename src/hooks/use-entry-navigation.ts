@@ -29,14 +29,13 @@ export function useEntryNavigation() {
   const { draftStore, journalStore, overlayStore } = useStores();
 
   return useMemo(() => {
-    /** Replaces the stack above the tabs, and selects the Journal tab beneath it. */
+    /** Replaces the stack above the tabs, which keep their state, and selects the Journal tab. */
     function resetStack(routes: StackRoute[]): void {
-      const tabsRoute = rootNavigation?.getRootState()?.routes[0];
-      rootNavigation?.dispatch(
-        CommonActions.reset({
-          index: routes.length,
-          routes: [{ key: tabsRoute?.key, name: 'Tabs', params: { screen: 'Journal' } }, ...routes],
-        }),
+      const rootState = rootNavigation?.getRootState();
+      if (!rootNavigation || !rootState) throw new Error('the root navigator is not mounted');
+      const tabsRoute = { ...rootState.routes[0], params: { screen: 'Journal' } };
+      rootNavigation.dispatch(
+        CommonActions.reset({ ...rootState, index: routes.length, routes: [tabsRoute, ...routes] }),
       );
     }
 

@@ -32,6 +32,19 @@ it('enables Continue only once a feeling and an intensity are set', async () => 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
 });
 
+it('retains the form while another draft is resumed and closed', async () => {
+  const services = createTestServices();
+  storeLayerFixture(services, { draftStep: 'canvas' });
+  await openFilledCheckIn({ note: 'Half a thought' }, services);
+
+  await openTab('Journal');
+  await pressControl(/Resume/);
+  await pressControl('Close and keep draft');
+  await openTab('New');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+});
+
 it('retains the form across a switch of tabs', async () => {
   await openFilledCheckIn({ note: 'Half a thought' });
 
