@@ -6,9 +6,12 @@ import { createTouchscreen } from './support/touch';
 const getDistance = (from, to) => Math.hypot(to.x - from.x, to.y - from.y);
 const offsetPoint = ({ x, y }, deltaX, deltaY) => ({ x: x + deltaX, y: y + deltaY });
 
-/** Returns the page coordinates of the start of each of the guide's paths. */
+/**
+ * Returns the page coordinates of the start of each stroke and region. A dot's path starts at its
+ * left edge on the screen, which is not a fixed point of the guide, so paths with arcs are left out.
+ */
 function getPathStarts(page) {
-  return page.getByTestId('guide-path').evaluateAll((paths) =>
+  return page.locator('[data-testid="guide-path"]:not([d*="A"])').evaluateAll((paths) =>
     paths.map((path) => {
       const { x, y } = path.getPointAtLength(0).matrixTransform(path.getScreenCTM());
       return { x, y };

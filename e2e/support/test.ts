@@ -1,5 +1,14 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+/** Runs in the page. A guide's seed comes from an id, so each run then draws the same guides. */
+function installSequentialIds() {
+  crypto.randomUUID = () => {
+    const idCount = Number(sessionStorage.getItem('idCount')) + 1;
+    sessionStorage.setItem('idCount', String(idCount));
+    return `${idCount.toString(16).padStart(8, '0')}-0000-4000-8000-000000000000`;
+  };
+}
+
 /** Every test also fails on a console error, an uncaught exception or an outside request. */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
@@ -15,6 +24,7 @@ export const test = baseTest.extend({
       }
     });
 
+    await page.addInitScript(installSequentialIds);
     await runTest(page);
 
     expect(problems).toEqual([]);
