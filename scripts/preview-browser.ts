@@ -30,6 +30,8 @@ export async function runInPreview(
 /** Taps the first visible control whose accessibility label starts with `labelPrefix`. */
 export async function tapLabel(page: Page, labelPrefix: string): Promise<void> {
   const selector = `[aria-label^="${labelPrefix}"]:not([aria-hidden="true"] *):visible`;
+  // Playwright scrolls the screen when it retries a tap that the guard has absorbed.
+  await page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
   await page.locator(selector).first().tap();
 }
 

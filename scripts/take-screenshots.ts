@@ -33,7 +33,7 @@ runInPreview(async (createPage) => {
     ['New', 'Hopeful', 'Curious', 'How strong'],
     ['Continue'],
     ['Start drawing', 'Got it'],
-    ['Done', 'Now', 'Calm', 'How strong', 'Done', 'Easing', 'Pencil'],
+    ['Done', 'Easing', 'Pencil', 'Now', 'Calm', 'How strong', 'Done'],
   ]);
   await captureScreens(
     await createPage({ deviceScaleFactor: PIXEL_RATIO, colorScheme: 'light' }),
