@@ -58,6 +58,7 @@ test('corners dragged under the magnifier straighten the sheet', async ({ page }
     ]);
     await expect(page.getByTestId('magnifier')).toHaveCSS('opacity', '1');
     await touchscreen.liftFinger(0);
+    await expect(page.getByTestId('magnifier')).toHaveCSS('opacity', '0');
   }
   await confirmCrop(page);
 

@@ -1,8 +1,9 @@
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { moveCorner } from '@/lib/geometry/move-corner';
-import type { Quad, Size } from '@/models/geometry';
+import type { Point, Quad, Size } from '@/models/geometry';
 import { CANVAS_COLORS } from '@/styles/canvas-colors';
 import { DragHandle } from './drag-handle';
 
@@ -32,6 +33,18 @@ export function CornerHandles({
   const { t } = useTranslation();
   const positions = corners.map(({ x, y }) => ({ x: x * size.width, y: y * size.height }));
 
+  // A gesture's callbacks lag behind the props, and would put another corner back where it was.
+  const latestCorners = useRef(corners);
+  useLayoutEffect(() => {
+    latestCorners.current = corners;
+  }, [corners]);
+
+  function handleMove(index: number, { x, y }: Point): void {
+    const corner = { x: x / size.width, y: y / size.height };
+    latestCorners.current = moveCorner(latestCorners.current, index, corner);
+    onChange(latestCorners.current);
+  }
+
   function handleMoveEnd(): void {
     onDraggedIndexChange?.(null);
     onChangeEnd?.();
@@ -55,9 +68,7 @@ export function CornerHandles({
           accessibilityLabel={t(`canvas.corners.${name}`)}
           position={positions[index]}
           onDragStart={() => onDraggedIndexChange?.(index)}
-          onMove={({ x, y }) =>
-            onChange(moveCorner(corners, index, { x: x / size.width, y: y / size.height }))
-          }
+          onMove={(position) => handleMove(index, position)}
           onMoveEnd={handleMoveEnd}
         />
       ))}
